@@ -1,0 +1,12 @@
+from fastapi import APIRouter, status
+from sqlalchemy import select
+
+from standpoint.core.dependencies import Session
+
+router = APIRouter(tags=["operations"])
+
+
+@router.get("/health", status_code=status.HTTP_204_NO_CONTENT)
+async def check_health(session: Session) -> None:
+    """Succeeds when the server can query its database."""
+    await session.execute(select(1))

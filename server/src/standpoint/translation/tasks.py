@@ -1,0 +1,4 @@
+from standpoint.core.periodic_tasks import PeriodicTask
+from standpoint.providers import Providers
+
+PERIODIC_TASKS: list[PeriodicTask[Providers]] = []

@@ -1,0 +1,60 @@
+"""Builds the Celery application that runs every domain's periodic tasks."""
+
+import asyncio
+from datetime import timedelta
+
+from celery import Celery
+from sqlalchemy import make_url, text
+
+import standpoint.metadata  # noqa: F401 - registers every table before a mapper is configured.
+from standpoint.auth import tasks as auth_tasks
+from standpoint.core.database import Database, create_engine
+from standpoint.core.periodic_tasks import PeriodicTask
+from standpoint.core.settings import Settings
+from standpoint.media import tasks as media_tasks
+from standpoint.messages import tasks as message_tasks
+from standpoint.providers import Providers
+from standpoint.translation import tasks as translation_tasks
+from standpoint.weather import tasks as weather_tasks
+
+PERIODIC_TASKS = [
+    *auth_tasks.PERIODIC_TASKS,
+    *media_tasks.PERIODIC_TASKS,
+    *message_tasks.PERIODIC_TASKS,
+    *translation_tasks.PERIODIC_TASKS,
+    *weather_tasks.PERIODIC_TASKS,
+]
+
+
+async def delete_consumed_broker_messages(database: Database, _: Providers) -> None:
+    async with database.open_session() as session:
+        await session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+
+
+def create_worker(settings: Settings, providers: Providers) -> Celery:
+    database_url = make_url(settings.database_url).set(drivername="postgresql+psycopg")
+    postgresql_broker_url = f"sqla+{database_url.render_as_string(hide_password=False)}"
+    worker = Celery("standpoint", broker=settings.redis_url or postgresql_broker_url)
+    worker.conf.task_ignore_result = True
+
+    async def run_task(task: PeriodicTask[Providers]) -> None:
+        # An asyncpg pool belongs to one event loop, and each run has its own loop.
+        engine = create_engine(settings.database_url)
+        try:
+            await task.run(Database(engine), providers)
+        finally:
+            await engine.dispose()
+
+    def schedule_task(task: PeriodicTask[Providers]) -> None:
+        @worker.task(name=task.run.__name__)
+        def celery_task() -> None:
+            asyncio.run(run_task(task))
+
+        seconds = task.interval.total_seconds()
+        worker.add_periodic_task(seconds, celery_task.s(), expires=seconds)
+
+    for task in PERIODIC_TASKS:
+        schedule_task(task)
+    if settings.redis_url is None:
+        schedule_task(PeriodicTask(delete_consumed_broker_messages, timedelta(hours=1)))
+    return worker
