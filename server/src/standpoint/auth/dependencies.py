@@ -4,8 +4,16 @@ from uuid import UUID
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from standpoint.auth.codes import CodeService
 from standpoint.auth.tokens import Authentication, authenticate_token
-from standpoint.core.dependencies import Session, get_settings
+from standpoint.core.dependencies import (
+    AppMailer,
+    AppRateLimiter,
+    AppSettings,
+    ClientAddress,
+    Session,
+    get_settings,
+)
 from standpoint.core.errors import ForbiddenError, UnauthenticatedError
 from standpoint.users.models import User, UserRole
 
@@ -52,3 +60,23 @@ async def require_moderator(user: CurrentUser) -> User:
 
 
 CurrentModerator = Annotated[User, Depends(require_moderator)]
+
+
+async def create_code_service(
+    session: Session, mailer: AppMailer, rate_limiter: AppRateLimiter, settings: AppSettings
+) -> CodeService:
+    return CodeService(session, mailer, rate_limiter, settings.jwt_secret)
+
+
+Codes = Annotated[CodeService, Depends(create_code_service)]
+
+
+async def limit_client_sign_in_requests(
+    address: ClientAddress, rate_limiter: AppRateLimiter, settings: AppSettings
+) -> None:
+    limit = f"{settings.client_sign_in_requests_per_hour}/hour"
+    await rate_limiter.consume(limit, "sign_in", address)
+
+
+# For every route that sends a code, or checks a code or a password without a token.
+SIGN_IN_LIMIT = Depends(limit_client_sign_in_requests)

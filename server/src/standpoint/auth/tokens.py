@@ -6,12 +6,13 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standpoint.auth.models import AuthSession
 from standpoint.core.clock import get_current_time
 from standpoint.core.errors import UnauthenticatedError
+from standpoint.core.events import record_event
 from standpoint.users.models import User
 
 TOKEN_LIFETIME = timedelta(days=90)
@@ -59,3 +60,11 @@ async def authenticate_token(
     if user is None:
         raise UnauthenticatedError("bearer token names a revoked auth session")
     return Authentication(user, auth_session_id)
+
+
+async def revoke_auth_sessions(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
+    """Delete the auth sessions that match all `conditions`."""
+    revoked_ids = await session.scalars(
+        delete(AuthSession).where(*conditions).returning(AuthSession.id)
+    )
+    record_event(session, AuthSessionsRevoked(list(revoked_ids)))

@@ -32,6 +32,8 @@ class SmtpMailer:
         try:
             await aiosmtplib.send(
                 message,
+                # Parsing the To header would decode an address that resembles an encoded word.
+                recipients=[recipient],
                 hostname=settings.smtp_host,
                 port=settings.smtp_port,
                 username=settings.smtp_username,

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from standpoint.core.clock import get_current_time
@@ -42,6 +42,19 @@ class User(Base):
         return build_media_url(media_id, "thumbnail.webp") if media_id else None
 
     @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
+    @property
+    def notify_prefs(self) -> dict[str, bool]:
+        return {
+            "dm": self.notify_dm,
+            "comments": self.notify_comments,
+            "likes": self.notify_likes,
+            "system": self.notify_system,
+        }
+
+    @property
     def has_active_membership(self) -> bool:
         expires_at = self.member_until
         return self.is_member and expires_at is not None and expires_at > get_current_time()
@@ -49,6 +62,7 @@ class User(Base):
 
 class Block(Base):
     __tablename__ = "blocks"
+    __table_args__ = (Index(None, "blocker_id", "created_at", "blocked_id"),)
 
     blocker_id: Mapped[UserKey] = mapped_column(primary_key=True)
     blocked_id: Mapped[UserKey] = mapped_column(primary_key=True, index=True)
