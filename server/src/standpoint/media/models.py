@@ -16,6 +16,13 @@ class MediaPurpose(StrEnum):
     MESSAGE = "message"
 
 
+class MediaFile(StrEnum):
+    FULL = "full.webp"
+    CARD = "card.webp"
+    THUMBNAIL = "thumbnail.webp"
+    VIDEO = "video.mp4"
+
+
 class Media(Base):
     __tablename__ = "media"
 
@@ -32,13 +39,13 @@ class Media(Base):
     @property
     def url(self) -> str:
         return build_media_url(
-            self.id, "video.mp4" if self.kind == MediaKind.VIDEO else "full.webp"
+            self.id, MediaFile.VIDEO if self.kind == MediaKind.VIDEO else MediaFile.FULL
         )
 
     @property
     def card_url(self) -> str:
-        return build_media_url(self.id, "card.webp")
+        return build_media_url(self.id, MediaFile.CARD)
 
     @property
     def thumbnail_url(self) -> str:
-        return build_media_url(self.id, "thumbnail.webp")
+        return build_media_url(self.id, MediaFile.THUMBNAIL)
