@@ -47,7 +47,7 @@ TEXTS_BY_LANGUAGE = {
         subject="Standpoint の確認コード：{code}",
         instructions={
             CodePurpose.SIGN_IN: "Standpoint にログインするには、次のコードを入力してください。",
-            CodePurpose.CURRENT_EMAIL: "メールアドレスを変更するには、次のコードを入力してください。",
+            CodePurpose.CURRENT_EMAIL: "アドレスを変更するには、次のコードを入力してください。",
             CodePurpose.NEW_EMAIL: "新しいアドレスを確認するには、次のコードを入力してください。",
             CodePurpose.PASSWORD: "パスワードを設定するには、次のコードを入力してください。",
             CodePurpose.ACCOUNT_DELETION: "退会するには、次のコードを入力してください。",
@@ -66,7 +66,10 @@ TEXTS_BY_LANGUAGE = {
             CodePurpose.PASSWORD: "请输入以下验证码以设置新密码：",
             CodePurpose.ACCOUNT_DELETION: "请输入以下验证码以永久删除账号：",
         },
-        footer="验证码在 {minutes} 分钟内有效，只能使用一次，请勿告诉他人。如非本人操作，请忽略此邮件。",
+        footer=(
+            "验证码在 {minutes} 分钟内有效，只能使用一次，请勿告诉他人。"
+            "如非本人操作，请忽略此邮件。"
+        ),
     ),
 }
 

@@ -16,7 +16,16 @@ def normalize_typed_text(value: object) -> object:
     return unicodedata.normalize("NFKC", value).strip() if isinstance(value, str) else value
 
 
-EmailAddress = Annotated[EmailStr, BeforeValidator(normalize_typed_text), AfterValidator(str.lower)]
+def validate_email_address(email: str) -> str:
+    # Mail software decodes an RFC 2047 encoded word, and would deliver to another address.
+    if "=?" in email:
+        raise ValueError("must not contain '=?'")
+    return email.lower()
+
+
+EmailAddress = Annotated[
+    EmailStr, BeforeValidator(normalize_typed_text), AfterValidator(validate_email_address)
+]
 Code = Annotated[
     str,
     StringConstraints(pattern=rf"^[0-9]{{{CODE_LENGTH}}}$"),

@@ -32,8 +32,6 @@ class SmtpMailer:
         try:
             await aiosmtplib.send(
                 message,
-                # Parsing the To header would decode an address that resembles an encoded word.
-                recipients=[recipient],
                 hostname=settings.smtp_host,
                 port=settings.smtp_port,
                 username=settings.smtp_username,

@@ -1,7 +1,12 @@
+import sys
 from typing import Literal
 
-from pydantic import SecretStr
+from pydantic import SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+# The length of 32 random bytes in Base64. The development secret is shorter, so it is refused.
+MIN_JWT_SECRET_LENGTH = 43
+MIN_JWT_SECRET_DISTINCT_CHARACTERS = 12
 
 
 class Settings(BaseSettings):
@@ -32,3 +37,31 @@ class Settings(BaseSettings):
     client_uploads_per_hour: int = 300
     client_sign_in_requests_per_hour: int = 60
     client_translations_per_minute: int = 60
+
+
+class ProductionSettings(Settings):
+    @field_validator("jwt_secret")
+    @classmethod
+    def validate_secret_strength(cls, secret: SecretStr) -> SecretStr:
+        value = secret.get_secret_value()
+        if (
+            len(value) < MIN_JWT_SECRET_LENGTH
+            or len(set(value)) < MIN_JWT_SECRET_DISTINCT_CHARACTERS
+        ):
+            raise ValueError(
+                f"must have at least {MIN_JWT_SECRET_LENGTH} random characters; "
+                "generate one with `openssl rand -base64 32`"
+            )
+        return secret
+
+
+def load_production_settings() -> Settings:
+    """Read the environment, or exit with one line for each missing or invalid variable."""
+    try:
+        return ProductionSettings()
+    except ValidationError as error:
+        lines = [
+            f"{'.'.join(map(str, detail['loc'])).upper()}: {detail['msg']}"
+            for detail in error.errors()
+        ]
+        sys.exit("\n".join(["Invalid configuration:", *lines]))
