@@ -1,0 +1,77 @@
+import pytest
+
+from tests.factories.spots import create_spot
+from tests.factories.users import create_user
+from tests.factories.works import create_work
+
+
+@pytest.fixture
+async def author(database):
+    return await create_user(database)
+
+
+@pytest.fixture
+async def work(database, author):
+    spot = await create_spot(database)
+    return await create_work(database, author, spot, caption="Morning fog", camera="X-T5", iso=100)
+
+
+@pytest.fixture
+async def patch_work(client, sign_in, author, work):
+    async def patch(**body):
+        return await client.patch(f"/works/{work.id}", json=body, headers=await sign_in(author))
+
+    return patch
+
+
+async def search_captions(client, query):
+    response = await client.get("/works", params={"q": query})
+    return [item["caption"] for item in response.json()["items"]]
+
+
+async def test_omitted_fields_keep_their_values(patch_work):
+    detail = (await patch_work(iso=None)).json()
+
+    assert (detail["iso"], detail["caption"], detail["camera"], detail["spot"]["name"]) == (
+        None,
+        "Morning fog",
+        "X-T5",
+        "Tower Bridge",
+    )
+
+
+async def test_search_follows_the_edited_caption(client, patch_work):
+    await patch_work(caption="Evening rain")
+
+    assert await search_captions(client, "rain") == ["Evening rain"]
+    assert await search_captions(client, "fog") == []
+
+
+async def test_relinking_moves_the_cover(client, database, work, patch_work):
+    new_spot = await create_spot(database, name="Lime Street")
+
+    detail = (await patch_work(spotId=str(new_spot.id))).json()
+
+    assert (await client.get(f"/spots/{new_spot.id}")).json()["cover"] == detail["cover"]
+    assert (await client.get(f"/spots/{work.spot_id}")).json()["cover"] is None
+
+
+async def test_unlinked_work_no_longer_matches_the_spot_name(client, patch_work):
+    await patch_work(spotId=None)
+
+    assert await search_captions(client, "tower") == []
+
+
+async def test_deleted_work_is_not_found(client, sign_in, author, work):
+    response = await client.delete(f"/works/{work.id}", headers=await sign_in(author))
+
+    assert (response.status_code, (await client.get(f"/works/{work.id}")).status_code) == (204, 404)
+
+
+@pytest.mark.parametrize("method", ["PATCH", "DELETE"])
+async def test_another_user_cannot_change_a_work(client, database, sign_in, work, method):
+    headers = await sign_in(await create_user(database))
+
+    response = await client.request(method, f"/works/{work.id}", json={}, headers=headers)
+
+    assert response.status_code == 403
