@@ -1,0 +1,112 @@
+"""Pages of collections: the newest, one owner's, and title search."""
+
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import Select, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from standpoint.collections.models import Collection, CollectionItem, CollectionTerm
+from standpoint.collections.queries import list_collection_summaries, match_visible_collections
+from standpoint.collections.schemas import (
+    CollectionChoice,
+    CollectionChoiceQuery,
+    CollectionFilters,
+    CollectionSummary,
+)
+from standpoint.core.pagination import (
+    PAGE_SIZE,
+    Page,
+    create_page,
+    decode_cursor,
+    select_newest_page,
+)
+from standpoint.core.schemas import constrain_text
+from standpoint.core.search_text import MAX_TERM_LENGTH, match_prefix, normalize_search_text
+
+# Whether the match starts after the title's first word, the normalised title, and the id.
+SEARCH_SORT_KEY = TypeAdapter(tuple[bool, Annotated[str, constrain_text(MAX_TERM_LENGTH)], UUID])
+
+
+async def list_collections(
+    session: AsyncSession, filters: CollectionFilters, viewer_id: UUID | None
+) -> Page[CollectionSummary]:
+    is_own_list = viewer_id is not None and filters.owner_id == viewer_id
+    statement = select(Collection.id).where(
+        match_visible_collections(viewer_id, include_own_hidden=is_own_list)
+    )
+    if filters.owner_id is not None:
+        statement = statement.where(Collection.owner_id == filters.owner_id)
+    if filters.q:
+        page = await _search_ids(session, statement, filters.q, filters.cursor)
+    else:
+        page = await _list_newest_ids(session, statement, filters.cursor)
+    summaries = await list_collection_summaries(
+        session, page.items, viewer_id, include_own_hidden=is_own_list
+    )
+    return Page(items=summaries, next_cursor=page.next_cursor)
+
+
+async def list_collection_choices(
+    session: AsyncSession, query: CollectionChoiceQuery, owner_id: UUID
+) -> Page[CollectionChoice]:
+    statement = select(Collection.id).where(
+        Collection.owner_id == owner_id, Collection.item_kind == query.item_kind
+    )
+    page = await _list_newest_ids(session, statement, query.cursor)
+    containing_ids = set(
+        await session.scalars(
+            select(CollectionItem.collection_id).where(
+                CollectionItem.collection_id.in_(page.items),
+                CollectionItem.item_id == query.item_id,
+            )
+        )
+    )
+    summaries = await list_collection_summaries(
+        session, page.items, owner_id, include_own_hidden=True
+    )
+    choices = [
+        CollectionChoice(**dict(summary), contains_item=summary.id in containing_ids)
+        for summary in summaries
+    ]
+    return Page(items=choices, next_cursor=page.next_cursor)
+
+
+async def _list_newest_ids(
+    session: AsyncSession, statement: Select[UUID], cursor: str | None
+) -> Page[UUID]:
+    sort_key = (Collection.created_at, Collection.id)
+    return await _fetch_id_page(
+        session, select_newest_page(statement.with_only_columns(*sort_key), *sort_key, cursor)
+    )
+
+
+async def _search_ids(
+    session: AsyncSession, statement: Select[UUID], query: str, cursor: str | None
+) -> Page[UUID]:
+    prefix = normalize_search_text(query)
+    if not prefix:
+        return Page(items=[], next_cursor=None)
+    title = aliased(CollectionTerm)
+    matching_ids = select(CollectionTerm.collection_id).where(
+        match_prefix(CollectionTerm.term, prefix)
+    )
+    sort_key = (~match_prefix(title.term, prefix), title.term, Collection.id)
+    statement = statement.join(
+        title, (title.collection_id == Collection.id) & (title.position == 0)
+    ).where(Collection.id.in_(matching_ids))
+    if cursor is not None:
+        statement = statement.where(tuple_(*sort_key) > decode_cursor(cursor, SEARCH_SORT_KEY))
+    return await _fetch_id_page(
+        session, statement.with_only_columns(*sort_key).order_by(*sort_key).limit(PAGE_SIZE + 1)
+    )
+
+
+async def _fetch_id_page(
+    session: AsyncSession, statement: Select[*tuple[object, ...]]
+) -> Page[UUID]:
+    """Run a statement whose columns are the sort key, with the id last."""
+    page = create_page((await session.execute(statement)).all(), tuple)
+    return Page(items=[row[-1] for row in page.items], next_cursor=page.next_cursor)
