@@ -2,19 +2,20 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, literal, or_, select, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, literal_column, or_, select, true
 
 from standpoint.core.models import ContentStatus
 from standpoint.users.models import Block
+from standpoint.users.viewer import Viewer
 
 
 def match_active(status: SQLColumnExpression[ContentStatus]) -> ColumnElement[bool]:
     # An inline literal lets a prepared statement use partial indexes on status = 'active'.
-    return status == literal(ContentStatus.ACTIVE.value, literal_execute=True)
+    return status == literal_column(f"'{ContentStatus.ACTIVE}'")
 
 
 def match_unblocked(
-    author_id: SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None], viewer_id: UUID | None
+    author_id: SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None], viewer_id: Viewer
 ) -> ColumnElement[bool]:
     if viewer_id is None:
         return true()
@@ -24,7 +25,7 @@ def match_unblocked(
 def match_visible(
     status: SQLColumnExpression[ContentStatus],
     author_id: SQLColumnExpression[UUID],
-    viewer_id: UUID | None,
+    viewer_id: Viewer,
     *,
     include_own_hidden: bool = False,
 ) -> ColumnElement[bool]:
