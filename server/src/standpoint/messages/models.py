@@ -42,8 +42,8 @@ class ThreadMember(Base):
         ForeignKey("threads.id", ondelete="CASCADE"), primary_key=True
     )
     user_id: Mapped[UserKey] = mapped_column(primary_key=True)
-    # The inbox's sort key. Null until the first message, which keeps an empty thread unlisted.
-    last_message_at: Mapped[datetime | None]
+    # The inbox's sort key. Until the first message, it is the thread's creation time.
+    last_message_at: Mapped[Timestamp]
     last_read_sequence: Mapped[Counter]
     unread_count: Mapped[Counter]
     # Set when unread_count leaves 0; cleared when it returns to 0 or the mail is sent.

@@ -44,6 +44,7 @@ MODERATION_CODES = {
 class NotificationCreated:
     user_id: UUID
     notification_id: UUID
+    kind: NotificationKind
 
 
 async def create_notification(
@@ -93,7 +94,7 @@ async def create_notification(
         .returning(Notification.id)
     )
     if notification_id is not None:
-        record_event(session, NotificationCreated(user_id, notification_id))
+        record_event(session, NotificationCreated(user_id, notification_id, kind))
 
 
 async def mark_notifications_read(
