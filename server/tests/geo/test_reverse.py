@@ -49,6 +49,12 @@ async def test_country_without_settlements_has_empty_region(client):
     assert body == {"countryCode": "IS", "region": "", "timeZone": "Atlantic/Reykjavik"}
 
 
+async def test_antarctic_peninsula_is_antarctica_despite_argentine_time_zone(client):
+    body = await reverse_geocode(client, -64.84, -62.53)
+
+    assert body["countryCode"] == "AQ"
+
+
 async def test_open_sea_has_only_time_zone(client, database):
     await create_settlement(database)
 

@@ -7,6 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from standpoint.geo.models import Settlement
 from standpoint.geo.time_zones import find_time_zone, list_country_codes
 
+# Parts of Antarctica keep the time of a supplying country, so the zone does not identify it.
+ANTARCTIC_TREATY_LATITUDE = -60
+
 
 class Region(NamedTuple):
     country_code: str
@@ -22,6 +25,8 @@ async def find_region(session: AsyncSession, lat: float, lng: float) -> Region |
     country_codes = list_country_codes(find_time_zone(lat, lng))
     if not country_codes:
         return None
+    if lat < ANTARCTIC_TREATY_LATITUDE:
+        return Region("AQ", "")
     # The cosine of the central angle, which is largest for the nearest settlement.
     proximity = sin(radians(lat)) * func.sind(Settlement.lat) + cos(radians(lat)) * func.cosd(
         Settlement.lat
