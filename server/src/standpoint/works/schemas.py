@@ -20,6 +20,7 @@ ExposureValue = Annotated[str, constrain_text(20), AfterValidator(lambda text: t
 WallClockTime = Annotated[
     NaiveDatetime, WithJsonSchema({"type": "string", "examples": ["2026-06-21T20:45:00"]})
 ]
+CaptureTime = Annotated[WallClockTime, Field(ge="1800-01-01T00:00:00", lt="2200-01-01T00:00:00")]
 
 
 class LinkedSpot(ApiModel):
@@ -71,9 +72,7 @@ class WorkUpdate(RequestModel):
     aperture: ExposureValue | None = None
     shutter: ExposureValue | None = None
     iso: Annotated[int, Field(ge=1, le=4_000_000)] | None = None
-    captured_at: (
-        Annotated[WallClockTime, Field(ge=datetime(1800, 1, 1), lt=datetime(2200, 1, 1))] | None
-    ) = None
+    captured_at: CaptureTime | None = None
     processing: LongText = ""
 
 
