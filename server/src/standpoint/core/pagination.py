@@ -34,13 +34,16 @@ def encode_cursor(sort_key: tuple[object, ...]) -> str:
     return base64.urlsafe_b64encode(to_json(sort_key)).decode()
 
 
+def create_cursor_error() -> InvalidFieldError:
+    message = "cursor must be a nextCursor value of this list"
+    return InvalidFieldError("cursor", "invalid_cursor", message)
+
+
 def decode_cursor(cursor: str, sort_key_type: TypeAdapter[SortKey]) -> SortKey:
     try:
         return sort_key_type.validate_json(base64.urlsafe_b64decode(cursor))
     except ValueError as error:
-        raise InvalidFieldError(
-            "cursor", "invalid_cursor", "cursor must be a nextCursor value of this list"
-        ) from error
+        raise create_cursor_error() from error
 
 
 def select_newest_page(

@@ -1,6 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
+from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped
 
 from standpoint.core.models import Base, Counter, PrimaryKey, Status, Timestamp, UserKey
@@ -16,6 +17,15 @@ class DynamicCategory(StrEnum):
 
 class Dynamic(Base):
     __tablename__ = "dynamics"
+    __table_args__ = (
+        # Serves the Map's upcoming events.
+        Index(
+            None,
+            "event_start",
+            postgresql_include=["event_lat", "event_lng", "id", "author_id"],
+            postgresql_where=text("status = 'active' AND category = 'event'"),
+        ),
+    )
 
     id: Mapped[PrimaryKey]
     author_id: Mapped[UserKey]

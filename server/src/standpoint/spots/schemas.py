@@ -7,6 +7,8 @@ from standpoint.media.schemas import MediaDetail
 from standpoint.spots.models import SpotType
 from standpoint.users.schemas import UserSummary
 
+MAX_REGION_LENGTH = 100
+
 
 class SpotSummary(ApiModel):
     id: UUID

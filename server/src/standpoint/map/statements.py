@@ -1,0 +1,101 @@
+"""The marker statements, cached as `search.filters` describes. Each selects id, lat and lng."""
+
+from functools import cache
+
+from sqlalchemy import (
+    ColumnElement,
+    Float,
+    FromClause,
+    Integer,
+    SQLColumnExpression,
+    and_,
+    any_,
+    bindparam,
+    case,
+    func,
+    literal_column,
+    or_,
+    select,
+    true,
+)
+
+from standpoint.dynamics.models import Dynamic, DynamicCategory
+from standpoint.search.distance import CELLS
+from standpoint.search.filters import TYPES, ParameterNames, Statement, list_filter_conditions
+from standpoint.spots.index_models import SpotPosition
+from standpoint.users.viewer import VIEWER_ID
+from standpoint.users.visibility import match_visible
+
+MAX_MARKER_COUNT = 500
+# One extra row reveals that the box holds more than the maximum.
+PROBE_LIMIT = literal_column(str(MAX_MARKER_COUNT + 1), Integer)
+
+WEST, SOUTH, EAST, NORTH = (
+    bindparam(name, type_=Float) for name in ("west", "south", "east", "north")
+)
+
+
+def match_box(
+    lat: SQLColumnExpression[float | None], lng: SQLColumnExpression[float | None]
+) -> ColumnElement[bool]:
+    is_in_longitudes = case(
+        (WEST <= EAST, lng.between(WEST, EAST)), else_=or_(lng >= WEST, lng <= EAST)
+    )
+    return and_(lat.between(SOUTH, NORTH), is_in_longitudes)
+
+
+def select_cell_spots(cells: FromClause, names: ParameterNames, has_type_filter: bool) -> Statement:
+    """Select the spots that lie both in the box and in the current row of `cells`."""
+    statement = select(
+        SpotPosition.spot_id, SpotPosition.lat, SpotPosition.lng, SpotPosition.type
+    ).where(
+        SpotPosition.geohash >= cells.c.first_geohash,
+        SpotPosition.geohash < cells.c.first_geohash + bindparam("cell_range_length"),
+        match_box(SpotPosition.lat, SpotPosition.lng),
+        *list_filter_conditions(SpotPosition, names),
+    )
+    return statement.where(SpotPosition.type == any_(TYPES)) if has_type_filter else statement
+
+
+@cache
+def select_all_spots(names: ParameterNames, *, has_type_filter: bool) -> Statement:
+    spots = select_cell_spots(CELLS, names, has_type_filter).limit(PROBE_LIMIT).lateral()
+    return select(spots).join_from(CELLS, spots, true()).limit(PROBE_LIMIT)
+
+
+@cache
+def select_sampled_spots(names: ParameterNames, *, has_type_filter: bool) -> Statement:
+    """Share `spot_limit` equally among the cells that hold a spot, taking each in index order."""
+    first_spot = (
+        select_cell_spots(CELLS, names, has_type_filter).limit(literal_column("1")).lateral()
+    )
+    occupied_cells = (
+        select(CELLS.c.first_geohash, func.count().over().label("cell_count"))
+        .join_from(CELLS, first_spot, true())
+        .subquery()
+    )
+    cell_limit = bindparam("spot_limit", type_=Integer) // occupied_cells.c.cell_count
+    spots = select_cell_spots(occupied_cells, names, has_type_filter).limit(cell_limit).lateral()
+    return select(spots).join_from(occupied_cells, spots, true())
+
+
+@cache
+def select_events(names: ParameterNames) -> Statement:
+    """Select upcoming events: first the soonest of each grid cell, then the second, and so on."""
+    cell = (
+        func.floor(Dynamic.event_lng / bindparam("cell_width", type_=Float)),
+        func.floor(Dynamic.event_lat / bindparam("cell_height", type_=Float)),
+    )
+    soonest_first = (Dynamic.event_start, Dynamic.id)
+    statement = select(Dynamic.id, Dynamic.event_lat, Dynamic.event_lng).where(
+        Dynamic.category == literal_column(f"'{DynamicCategory.EVENT}'"),
+        Dynamic.event_start >= bindparam("now"),
+        match_box(Dynamic.event_lat, Dynamic.event_lng),
+        match_visible(Dynamic.status, Dynamic.author_id, VIEWER_ID),
+    )
+    if "country_code" in names:
+        statement = statement.where(Dynamic.event_country_code == bindparam("country_code"))
+    if "region" in names:
+        statement = statement.where(Dynamic.event_region == bindparam("region"))
+    rank_in_cell = func.row_number().over(partition_by=cell, order_by=soonest_first)
+    return statement.order_by(rank_in_cell, *soonest_first).limit(PROBE_LIMIT)
