@@ -1,4 +1,4 @@
-import type { components } from '../api/schema';
+import type { Schemas } from '@/api/types';
 
 export type ArtworkPalette = {
   /** The aerial scene has no sky, and uses these colours for deep to shallow water. */
@@ -9,7 +9,7 @@ export type ArtworkPalette = {
 
 type PaletteVariants = readonly [ArtworkPalette, ...ArtworkPalette[]];
 
-export const SPOT_ARTWORK_PALETTES: Record<components['schemas']['SpotType'], PaletteVariants> = {
+export const SPOT_ARTWORK_PALETTES: Record<Schemas['SpotType'], PaletteVariants> = {
   railway: [
     {
       sky: ['#3B2A5A', '#D9626A', '#FFC98F'],

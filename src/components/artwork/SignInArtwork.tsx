@@ -6,8 +6,9 @@ import {
   createForestPath,
   createGrassPath,
   createRidgePath,
-} from '../../lib/artwork/paths';
-import { SIGN_IN_ARTWORK_PALETTE } from '../../theme/artwork';
+} from '@/lib/artwork/paths';
+import { SIGN_IN_ARTWORK_PALETTE } from '@/theme/artwork';
+
 import { ArtworkCanvas } from './parts/ArtworkCanvas';
 import { Birds } from './parts/Birds';
 import { Glow } from './parts/Glow';

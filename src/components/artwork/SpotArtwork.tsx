@@ -1,10 +1,11 @@
 import { type ComponentType, memo } from 'react';
 import { G } from 'react-native-svg';
 
-import type { components } from '../../api/schema';
-import { CANVAS_WIDTH } from '../../lib/artwork/paths';
-import { selectArtworkVariant } from '../../lib/artwork/variant';
-import { SPOT_ARTWORK_PALETTES } from '../../theme/artwork';
+import type { Schemas } from '@/api/types';
+import { CANVAS_WIDTH } from '@/lib/artwork/paths';
+import { selectArtworkVariant } from '@/lib/artwork/variant';
+import { SPOT_ARTWORK_PALETTES } from '@/theme/artwork';
+
 import { ArtworkCanvas } from './parts/ArtworkCanvas';
 import type { SceneProps } from './sceneProps';
 import { AerialScene } from './scenes/AerialScene';
@@ -19,9 +20,7 @@ import { TransportScene } from './scenes/TransportScene';
 import { UrbanScene } from './scenes/UrbanScene';
 import { WildlifeScene } from './scenes/WildlifeScene';
 
-type SpotType = components['schemas']['SpotType'];
-
-const SCENES: Record<SpotType, ComponentType<SceneProps>> = {
+const SCENES: Record<Schemas['SpotType'], ComponentType<SceneProps>> = {
   railway: RailwayScene,
   urban: UrbanScene,
   nature: NatureScene,
@@ -36,7 +35,7 @@ const SCENES: Record<SpotType, ComponentType<SceneProps>> = {
 };
 
 type SpotArtworkProps = {
-  type: SpotType;
+  type: Schemas['SpotType'];
   /** Selects the palette, sun position and mirroring. Usually the spot's id. */
   variantKey: string;
 };

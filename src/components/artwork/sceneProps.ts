@@ -1,4 +1,4 @@
-import type { ArtworkPalette } from '../../theme/artwork';
+import type { ArtworkPalette } from '@/theme/artwork';
 
 export type SceneProps = {
   palette: ArtworkPalette;

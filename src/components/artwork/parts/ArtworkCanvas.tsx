@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { CANVAS_HEIGHT, CANVAS_WIDTH } from '../../../lib/artwork/paths';
+import { CANVAS_HEIGHT, CANVAS_WIDTH } from '@/lib/artwork/paths';
 
 /**
  * Covers its parent with a decorative 400 x 300 drawing. Cards crop the top and bottom 30 units and

@@ -1,7 +1,8 @@
 import { Circle } from 'react-native-svg';
 
-import { CANVAS_WIDTH, createRectanglePath, createStreakPath } from '../../../lib/artwork/paths';
-import type { ArtworkPalette } from '../../../theme/artwork';
+import { CANVAS_WIDTH, createRectanglePath, createStreakPath } from '@/lib/artwork/paths';
+import type { ArtworkPalette } from '@/theme/artwork';
+
 import { Glow } from './Glow';
 import { GradientPath } from './GradientPath';
 

@@ -7,14 +7,15 @@ import {
   createRectanglePath,
   createStreakPath,
   scatterPath,
-} from '../../../lib/artwork/paths';
-import type { ArtworkPalette } from '../../../theme/artwork';
+} from '@/lib/artwork/paths';
+import type { ArtworkPalette } from '@/theme/artwork';
+
 import { GradientPath } from './GradientPath';
 
 const RIPPLES = scatterPath(46, { x: 0, y: 3, width: CANVAS_WIDTH, height: 80 }, (x, y, size) =>
   createStreakPath(x, y, 14 + size * 30 + y / 2, 0.6 + y / 90),
 );
-const SUN_GLINTS = scatterPath(30, { x: -1, y: 1, width: 2, height: 42 }, (x, y, size) =>
+const SUN_GLINTS = scatterPath(22, { x: -1, y: 1, width: 2, height: 26 }, (x, y, size) =>
   createStreakPath(x * (6 + y / 2), y, 8 + size * 24, 1),
 );
 
@@ -36,7 +37,11 @@ export function Water({ palette, horizonY, sunX, children }: WaterProps) {
         fill={palette.light}
         fillOpacity={0.7}
       />
-      <GradientPath d={surface} colors={[middle, near, foreground]} opacities={[0.1, 0.7, 1]} />
+      <GradientPath
+        d={surface}
+        colors={[middle, near, near, foreground]}
+        opacities={[0.1, 0.7, 0.85, 1]}
+      />
     </>
   );
 }

@@ -8,7 +8,8 @@ import {
   createRidgePath,
   createStreakPath,
   scatterPath,
-} from '../../../lib/artwork/paths';
+} from '@/lib/artwork/paths';
+
 import { Glow } from '../parts/Glow';
 import { GradientPath } from '../parts/GradientPath';
 import type { SceneProps } from '../sceneProps';

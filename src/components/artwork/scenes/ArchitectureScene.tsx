@@ -6,8 +6,9 @@ import {
   createRectanglePath,
   repeatPath,
   scatterPath,
-} from '../../../lib/artwork/paths';
-import { ARTWORK_LAMP_COLOR } from '../../../theme/artwork';
+} from '@/lib/artwork/paths';
+import { ARTWORK_LAMP_COLOR } from '@/theme/artwork';
+
 import { Birds } from '../parts/Birds';
 import { Glow } from '../parts/Glow';
 import { GradientPath } from '../parts/GradientPath';
@@ -22,7 +23,7 @@ const TOWN = scatterPath(
   (x, y) => `M${x} ${HORIZON_Y}V${y}l9-5l9 5V${HORIZON_Y}z`,
 );
 const DOME =
-  'M168 150v-32h-2v-4h4c0-20 11-32 25-36v-9h-1l5-6v-6h-2v-1.5h2V52h2v3.5h2V57h-2v6l5 6h-1v9c14 4 25 16 25 36h4v4h-2v32z';
+  'M168 150v-32h-2v-4h4c0-20 11-32 25-36v-9h-1l5-6l1-13l1 13l5 6h-1v9c14 4 25 16 25 36h4v4h-2v32z';
 const DOME_RIBS =
   'M197 79q-17 10-17 35M199 79q-6 12-6 35M201 79q6 12 6 35M203 79q17 10 17 35M168 117h64';
 const BELL_TOWERS = repeatPath(

@@ -1,6 +1,7 @@
 import { Path } from 'react-native-svg';
 
-import { createConiferPath, createForestPath, createRidgePath } from '../../../lib/artwork/paths';
+import { createConiferPath, createForestPath, createRidgePath } from '@/lib/artwork/paths';
+
 import { Glow } from '../parts/Glow';
 import { GradientPath } from '../parts/GradientPath';
 import { Sky } from '../parts/Sky';
@@ -24,11 +25,11 @@ const SHORE_FOREST =
   createForestPath('255,190 300,186 350,176 400,164', 15, HORIZON_Y);
 const FOREGROUND =
   createRidgePath('0,236 60,246 130,272 230,284 320,260 400,232', 0.2) +
-  createConiferPath(14, 244, 150) +
-  createConiferPath(46, 250, 104) +
-  createConiferPath(72, 258, 56) +
-  createConiferPath(352, 254, 84) +
-  createConiferPath(384, 244, 128);
+  createConiferPath(14, 252, 158) +
+  createConiferPath(46, 256, 110) +
+  createConiferPath(72, 264, 62) +
+  createConiferPath(352, 262, 92) +
+  createConiferPath(384, 252, 136);
 
 /** A snowy peak reflected in a forest lake. */
 export function NatureScene({ palette, sunOffset }: SceneProps) {

@@ -8,8 +8,9 @@ import {
   createRectanglePath,
   createRidgePath,
   scatterPath,
-} from '../../../lib/artwork/paths';
-import { ARTWORK_LAMP_COLOR } from '../../../theme/artwork';
+} from '@/lib/artwork/paths';
+import { ARTWORK_LAMP_COLOR } from '@/theme/artwork';
+
 import { Glow } from '../parts/Glow';
 import { GradientPath } from '../parts/GradientPath';
 import type { SceneProps } from '../sceneProps';
@@ -40,13 +41,13 @@ const MIDDLE_FOREST = createForestPath(
   13,
 );
 const FOREGROUND =
-  createRidgePath('0,214 100,220 230,210 320,214 400,222', 0.08) +
+  createRidgePath('0,214 100,216 230,197 300,202 400,220', 0.08) +
   createConiferPath(28, 220, 104) +
   createConiferPath(60, 222, 66) +
-  createConiferPath(340, 220, 62) +
+  createConiferPath(340, 214, 62) +
   createConiferPath(374, 224, 96);
-const TENT = 'M222 213q7-21 21-22q15 1 23 22z';
-const TENT_DOOR = 'M234 213q2-14 8-19q5 6 7 19z';
+const TENT = 'M222 200q7-21 21-22q15 1 23 22z';
+const TENT_DOOR = 'M234 200q2-14 8-19q5 6 7 19z';
 
 /** The Milky Way above a lit tent. */
 export function NightscapeScene({ palette, sunOffset }: SceneProps) {
@@ -68,7 +69,7 @@ export function NightscapeScene({ palette, sunOffset }: SceneProps) {
       <GradientPath d={FAR_RIDGE} colors={[middle, far, far]} />
       <Path d={MIDDLE_FOREST} fill={near} />
       <Path d={FOREGROUND} fill={foreground} />
-      <Glow x={244} y={208} radiusX={56} radiusY={30} color={ARTWORK_LAMP_COLOR} opacity={0.45} />
+      <Glow x={244} y={194} radiusX={56} radiusY={30} color={ARTWORK_LAMP_COLOR} opacity={0.45} />
       <Path d={TENT} fill={ARTWORK_LAMP_COLOR} />
       <Path d={TENT_DOOR} fill={light} />
     </>

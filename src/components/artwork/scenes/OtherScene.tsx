@@ -1,7 +1,8 @@
 import { G, Path } from 'react-native-svg';
 
-import { createRidgePath } from '../../../lib/artwork/paths';
-import { ARTWORK_LAMP_COLOR } from '../../../theme/artwork';
+import { createRidgePath } from '@/lib/artwork/paths';
+import { ARTWORK_LAMP_COLOR } from '@/theme/artwork';
+
 import { Birds } from '../parts/Birds';
 import { Glow } from '../parts/Glow';
 import { GradientPath } from '../parts/GradientPath';

@@ -9,7 +9,8 @@ import {
   createRidgePath,
   repeatPath,
   scatterPath,
-} from '../../../lib/artwork/paths';
+} from '@/lib/artwork/paths';
+
 import { GradientPath } from '../parts/GradientPath';
 import { Sky } from '../parts/Sky';
 import type { SceneProps } from '../sceneProps';

@@ -8,8 +8,9 @@ import {
   createRidgePath,
   repeatPath,
   scatterPath,
-} from '../../../lib/artwork/paths';
-import { ARTWORK_LAMP_COLOR } from '../../../theme/artwork';
+} from '@/lib/artwork/paths';
+import { ARTWORK_LAMP_COLOR } from '@/theme/artwork';
+
 import { Glow } from '../parts/Glow';
 import { GradientPath } from '../parts/GradientPath';
 import { Sky } from '../parts/Sky';

@@ -6,8 +6,9 @@ import {
   createRidgePath,
   createStreakPath,
   repeatPath,
-} from '../../../lib/artwork/paths';
-import { ARTWORK_LAMP_COLOR } from '../../../theme/artwork';
+} from '@/lib/artwork/paths';
+import { ARTWORK_LAMP_COLOR } from '@/theme/artwork';
+
 import { GradientPath } from '../parts/GradientPath';
 import { Sky } from '../parts/Sky';
 import { Water } from '../parts/Water';

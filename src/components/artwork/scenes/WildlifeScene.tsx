@@ -6,7 +6,8 @@ import {
   createForestPath,
   createGrassPath,
   createRectanglePath,
-} from '../../../lib/artwork/paths';
+} from '@/lib/artwork/paths';
+
 import { Birds } from '../parts/Birds';
 import { GradientPath } from '../parts/GradientPath';
 import { Sky } from '../parts/Sky';
