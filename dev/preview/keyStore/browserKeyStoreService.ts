@@ -1,0 +1,3 @@
+import type { KeyStoreService } from '@/services/keyStore/types';
+
+export const browserKeyStoreService: KeyStoreService = {};

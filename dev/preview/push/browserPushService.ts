@@ -1,0 +1,3 @@
+import type { PushService } from '@/services/push/types';
+
+export const browserPushService: PushService = {};

@@ -1,0 +1,5 @@
+import type { KeyStoreService } from '@/services/keyStore/types';
+
+export function createFakeKeyStoreService() {
+  return {} satisfies KeyStoreService;
+}

@@ -1,0 +1,3 @@
+export function EventPreviewCard(_props: { dynamicId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MessageUserButton(_props: { userId: string }) {
+  return null;
+}

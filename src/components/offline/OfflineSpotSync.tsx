@@ -1,0 +1,3 @@
+export function OfflineSpotSync() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function SavedList(_props: { header: ReactElement }) {
+  return <>{_props.header}</>;
+}

@@ -1,0 +1,5 @@
+import type { SpotTranslationState } from '@/hooks/translation/useSpotTranslation';
+
+export function TranslationBar(_props: { translation: SpotTranslationState }) {
+  return null;
+}

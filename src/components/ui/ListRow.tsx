@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  description?: string;
+  icon?: LucideIcon;
+  value?: string;
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+}
+
+/** A row of a settings card or a sheet. */
+export function ListRow({
+  label,
+  description,
+  icon,
+  value,
+  trailing,
+  isDestructive,
+  ...props
+}: ListRowProps) {
+  return (
+    <Touchable className="min-h-[52px] flex-row items-center gap-3.5 px-4 py-2" {...props}>
+      {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'accentText'} />}
+      <View className="flex-1">
+        <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+        {description && (
+          <Text variant="secondary" color="textMuted">
+            {description}
+          </Text>
+        )}
+      </View>
+      {value && (
+        <Text variant="secondary" color="textMuted" numberOfLines={1} className="max-w-[50%]">
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </Touchable>
+  );
+}

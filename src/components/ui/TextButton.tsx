@@ -1,0 +1,13 @@
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** An inline action, such as "See on map" beside a section title. */
+export function TextButton({ label, onPress }: { label: string; onPress: () => void }) {
+  return (
+    <Touchable className="min-h-11 min-w-11 items-center justify-center" onPress={onPress}>
+      <Text variant="secondaryStrong" color="accentText">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,3 @@
+export function useRestoredAccount(): boolean {
+  return true;
+}

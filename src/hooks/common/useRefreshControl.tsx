@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { describeError } from '@/i18n/errorMessages';
+import { showToast } from '@/stores/feedbackStore';
+import { useTheme } from '@/theme/theme';
+
+/** Pull to refresh. The spinner shows for a pull only, not for a background refetch. */
+export function useRefreshControl(refetch: () => Promise<{ error: unknown }>) {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshContent(): Promise<void> {
+    setIsRefreshing(true);
+    const { error } = await refetch();
+    setIsRefreshing(false);
+    if (error) showToast(describeError(error));
+  }
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshContent}
+      tintColor={colors.accentText}
+      colors={[colors.accentText]}
+      progressBackgroundColor={colors.surfaceRaised}
+    />
+  );
+}

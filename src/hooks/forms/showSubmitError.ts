@@ -1,0 +1,21 @@
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+
+import { ApiError } from '@/api/ApiError';
+import { describeError, translateErrorCode } from '@/i18n/errorMessages';
+import { showToast } from '@/stores/feedbackStore';
+
+/** Shows a refusal beside each form field that it names, and as a toast. */
+export function showSubmitError<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  error: unknown,
+): void {
+  const fieldErrors = error instanceof ApiError ? Object.entries(error.fields) : [];
+  for (const [fieldName, code] of fieldErrors) {
+    if (fieldName in form.getValues()) {
+      form.setError(fieldName as Path<Values>, {
+        message: translateErrorCode(code, 'invalid_field'),
+      });
+    }
+  }
+  showToast(describeError(error));
+}

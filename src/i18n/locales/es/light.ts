@@ -1,0 +1,4 @@
+import type { Translated } from '../../types';
+import type { light as english } from '../en/light';
+
+export const light: Translated<typeof english> = { errors: {} };

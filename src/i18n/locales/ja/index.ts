@@ -1,0 +1,13 @@
+export { common } from './common';
+export { discover } from './discover';
+export { spots } from './spots';
+export { map } from './map';
+export { accounts } from './accounts';
+export { media } from './media';
+export { works } from './works';
+export { social } from './social';
+export { messages } from './messages';
+export { translation } from './translation';
+export { editing } from './editing';
+export { light } from './light';
+export { community } from './community';

@@ -1,0 +1,24 @@
+import { DynamicDetailScreen } from '@/screens/community/DynamicDetailScreen';
+import { DynamicFormScreen } from '@/screens/community/DynamicFormScreen';
+import { ModerationScreen } from '@/screens/community/ModerationScreen';
+
+import { RootStack } from '../RootStack';
+
+export type CommunityRoutes = {
+  DynamicDetail: { dynamicId: string };
+  DynamicForm: undefined;
+  Moderation: undefined;
+};
+
+export const communityPaths = {
+  DynamicDetail: 'posts/:dynamicId',
+  Moderation: 'moderation',
+};
+
+export const communityScreens = (
+  <>
+    <RootStack.Screen name="DynamicDetail" component={DynamicDetailScreen} />
+    <RootStack.Screen name="DynamicForm" component={DynamicFormScreen} />
+    <RootStack.Screen name="Moderation" component={ModerationScreen} />
+  </>
+);

@@ -1,0 +1,14 @@
+import type { Schemas } from '@/api/types';
+import { MediaViewerScreen } from '@/screens/media/MediaViewerScreen';
+
+import { RootStack } from '../RootStack';
+
+export type MediaRoutes = {
+  MediaViewer: { media: Schemas['MediaDetail'][]; initialIndex: number };
+};
+
+export const mediaScreens = (
+  <>
+    <RootStack.Screen name="MediaViewer" component={MediaViewerScreen} />
+  </>
+);

@@ -1,0 +1,3 @@
+export function PinPickerScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CollectionFormScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BrowseTypesScreen() {
+  return null;
+}

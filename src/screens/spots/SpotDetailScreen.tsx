@@ -1,0 +1,3 @@
+export function SpotDetailScreen() {
+  return null;
+}

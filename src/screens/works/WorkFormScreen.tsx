@@ -1,0 +1,3 @@
+export function WorkFormScreen() {
+  return null;
+}

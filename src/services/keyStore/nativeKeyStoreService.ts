@@ -1,0 +1,3 @@
+import type { KeyStoreService } from './types';
+
+export const nativeKeyStoreService: KeyStoreService = {};

@@ -1,0 +1,3 @@
+import type { MediaService } from './types';
+
+export const nativeMediaService: MediaService = {};

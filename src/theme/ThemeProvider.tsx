@@ -1,0 +1,22 @@
+import { vars } from 'nativewind';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+
+import { createPaperTheme } from './libraryThemes';
+import { darkTheme, lightTheme, ThemeContext } from './theme';
+
+export function ThemeProvider({ isDark, children }: { isDark: boolean; children: ReactNode }) {
+  const theme = isDark ? darkTheme : lightTheme;
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  const cssVariables = useMemo(() => vars(theme.colors), [theme]);
+  return (
+    <ThemeContext value={theme}>
+      <PaperThemeProvider theme={paperTheme}>
+        <View className="flex-1 bg-background" style={cssVariables}>
+          {children}
+        </View>
+      </PaperThemeProvider>
+    </ThemeContext>
+  );
+}
