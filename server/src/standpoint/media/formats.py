@@ -12,14 +12,12 @@ AVIF_BRANDS = {b"avif", b"avis"}
 FIRST_VIDEO_BOX_TYPES = {b"ftyp", b"moov", b"mdat", b"wide", b"free"}
 
 
-class UnsupportedMediaError(InvalidFieldError):
-    def __init__(self, reason: str) -> None:
-        super().__init__("file", "unsupported_media", f"file: {reason}")
+def create_unsupported_error(reason: str) -> InvalidFieldError:
+    return InvalidFieldError("file", "unsupported_media", f"file: {reason}")
 
 
-class CorruptMediaError(InvalidFieldError):
-    def __init__(self, kind: MediaKind) -> None:
-        super().__init__("file", "corrupt_media", f"file: {kind} is truncated or corrupt")
+def create_corrupt_error(kind: MediaKind) -> InvalidFieldError:
+    return InvalidFieldError("file", "corrupt_media", f"file: {kind} is truncated or corrupt")
 
 
 def detect_media_kind(header: bytes) -> MediaKind:
@@ -31,4 +29,4 @@ def detect_media_kind(header: bytes) -> MediaKind:
         return MediaKind.IMAGE
     if box_type in FIRST_VIDEO_BOX_TYPES and brand not in AVIF_BRANDS:
         return MediaKind.VIDEO
-    raise UnsupportedMediaError("content must be JPEG, PNG, WebP, HEIC, MP4 or MOV")
+    raise create_unsupported_error("content must be JPEG, PNG, WebP, HEIC, MP4 or MOV")

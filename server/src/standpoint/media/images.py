@@ -8,7 +8,7 @@ import blurhash
 import pillow_heif
 from PIL import ExifTags, Image, ImageCms
 
-from standpoint.media.formats import CorruptMediaError
+from standpoint.media.formats import create_corrupt_error
 from standpoint.media.limits import check_pixel_count
 from standpoint.media.models import MediaFile, MediaKind
 
@@ -47,7 +47,7 @@ def decode_image(path: Path) -> Image.Image:
             icc_profile = source.info.get("icc_profile")
             image = normalize_mode(source).resize(size, Image.Resampling.LANCZOS, reducing_gap=2)
     except DECODING_ERRORS as error:
-        raise CorruptMediaError(MediaKind.IMAGE) from error
+        raise create_corrupt_error(MediaKind.IMAGE) from error
 
     image = convert_to_srgb(image, icc_profile)
     if orientation in TRANSPOSE_BY_ORIENTATION:

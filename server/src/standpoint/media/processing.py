@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from standpoint.media.formats import HEADER_BYTE_COUNT, UnsupportedMediaError, detect_media_kind
+from standpoint.media.formats import HEADER_BYTE_COUNT, create_unsupported_error, detect_media_kind
 from standpoint.media.images import compute_blurhash, decode_image, write_renditions
 from standpoint.media.limits import check_byte_count
 from standpoint.media.models import MediaFile, MediaKind, MediaPurpose
@@ -40,7 +40,7 @@ def convert_file(path: Path, purpose: MediaPurpose, output_directory: Path) -> M
     if kind == MediaKind.IMAGE:
         return convert_image(path, output_directory)
     if purpose == MediaPurpose.MESSAGE:
-        raise UnsupportedMediaError(f"content must be an image when purpose is {purpose}")
+        raise create_unsupported_error(f"content must be an image when purpose is {purpose}")
     return convert_video(path, output_directory)
 
 

@@ -5,11 +5,12 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Header, Query, Request
 from fastapi.responses import StreamingResponse
+from sqlalchemy.exc import IntegrityError
 
 from standpoint.auth.dependencies import CurrentUser
 from standpoint.core.dependencies import AppRateLimiter, AppSettings, ClientAddress, Session
 from standpoint.core.error_handlers import ErrorBody
-from standpoint.core.errors import NotFoundError
+from standpoint.core.errors import NotFoundError, UnauthenticatedError
 from standpoint.media.downloads import create_file_response
 from standpoint.media.models import MediaFile, MediaPurpose
 from standpoint.media.schemas import MediaDetail
@@ -59,7 +60,10 @@ async def upload_media(
     with TemporaryDirectory() as directory_name:
         path = Path(directory_name) / "upload"
         purpose = await receive_upload(request, path)
-        media = await store_media_file(session, store, user.id, path, purpose)
+        try:
+            media = await store_media_file(session, store, user.id, path, purpose)
+        except IntegrityError as error:
+            raise UnauthenticatedError("account was deleted during the upload") from error
     if purpose == MediaPurpose.MESSAGE:
         return build_private_media_detail(media, settings.jwt_secret)
     return MediaDetail.model_validate(media)

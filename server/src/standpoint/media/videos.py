@@ -9,7 +9,7 @@ from pathlib import Path
 import ffmpeg
 
 from standpoint.core.errors import InvalidFieldError
-from standpoint.media.formats import CorruptMediaError, UnsupportedMediaError
+from standpoint.media.formats import create_corrupt_error, create_unsupported_error
 from standpoint.media.limits import MAX_VIDEO_SECONDS, check_pixel_count
 from standpoint.media.models import MediaKind
 
@@ -46,7 +46,7 @@ def run_process(arguments: list[str]) -> bytes:
             timeout=PROCESS_TIMEOUT_SECONDS,
         ).stdout
     except (subprocess.CalledProcessError, subprocess.TimeoutExpired) as error:
-        raise CorruptMediaError(MediaKind.VIDEO) from error
+        raise create_corrupt_error(MediaKind.VIDEO) from error
 
 
 def is_truncated(path: Path) -> bool:
@@ -68,7 +68,7 @@ def is_truncated(path: Path) -> bool:
 def probe_video(path: Path) -> VideoProbe:
     """Describe the video, or raise if it is incomplete, unplayable on phones or over a limit."""
     if is_truncated(path):
-        raise CorruptMediaError(MediaKind.VIDEO)
+        raise create_corrupt_error(MediaKind.VIDEO)
     entries = "format=duration:stream=codec_type,codec_name,width,height"
     # A forced demuxer keeps ffprobe from reading the file as a playlist of other files.
     command = ["ffprobe", "-f", "mov", "-of", "json", "-show_entries", entries, str(path)]
@@ -78,12 +78,12 @@ def probe_video(path: Path) -> VideoProbe:
     video_codec = video_stream.get("codec_name")
     if video_codec not in OUTPUT_OPTIONS_BY_CODEC:
         codecs = ", ".join(OUTPUT_OPTIONS_BY_CODEC)
-        raise UnsupportedMediaError(f"video codec must be one of {codecs}, got {video_codec}")
+        raise create_unsupported_error(f"video codec must be one of {codecs}, got {video_codec}")
     check_pixel_count(video_stream["width"], video_stream["height"])
 
     duration_sec = float(report["format"].get("duration", 0))
     if duration_sec <= 0:
-        raise CorruptMediaError(MediaKind.VIDEO)
+        raise create_corrupt_error(MediaKind.VIDEO)
     if duration_sec >= MAX_VIDEO_SECONDS + DURATION_TOLERANCE_SECONDS:
         message = f"file: duration must be at most {MAX_VIDEO_SECONDS} s, got {duration_sec:.1f}"
         raise InvalidFieldError("file", "video_too_long", message)
