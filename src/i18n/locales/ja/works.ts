@@ -1,4 +1,54 @@
 import type { Translated } from '../../types';
 import type { works as english } from '../en/works';
 
-export const works: Translated<typeof english> = { errors: {} };
+export const works: Translated<typeof english> = {
+  title: '作品',
+  byAuthor: '{{name}}さんの作品',
+  showComments_other: 'コメント{{count, number}}件',
+  shotHere: 'ここで撮られた作品',
+  addYourPhoto: '写真を追加',
+  noWorksAtSpot: 'ここの写真はまだありません',
+  beFirst: '訪れたことがあれば、その景色を見せてください。',
+  deleteTitle: 'この作品を削除しますか？',
+  deleteMessage: '写真、いいね、コメントも削除されます。元に戻すことはできません。',
+  deleted: '作品を削除しました',
+  millimeters: '{{value}} mm',
+  fields: {
+    media: '写真と動画',
+    caption: 'キャプション',
+    spot: 'スポット',
+    camera: 'カメラ',
+    lens: 'レンズ',
+    focalMm: '焦点距離',
+    focalMmShort: '焦点距離',
+    aperture: '絞り',
+    shutter: 'シャッター',
+    iso: 'ISO',
+    capturedAt: '撮影日時',
+    processing: '現像・レタッチ',
+  },
+  form: {
+    createTitle: '新しい作品',
+    editTitle: '作品を編集',
+    published: '作品を公開しました',
+    saved: '変更を保存しました',
+    captionPlaceholder: 'どんな一枚ですか？',
+    processingPlaceholder: 'どのように仕上げましたか？',
+    settings: '撮影データ',
+    settingsHint: 'すべて任意です。写真に記録があれば自動で入力されます。',
+    example: '例: {{value}}',
+    invalidValue: '「{{example}}」のように入力してください。',
+    mediaRequired: '写真か動画を1点以上追加してください。',
+    chooseSpot: 'スポットをリンク',
+    removeSpot: 'リンクを解除',
+    searchSpots: 'スポットを検索',
+    nearPhoto: '撮影地の近く',
+    spotAtDistance: '{{name}} · {{distance}}',
+    noSpots: 'スポットはまだありません',
+    skipSpot: 'スポットなしで公開し、あとからリンクすることもできます。',
+  },
+  errors: {
+    unknown_spot:
+      'このスポットは利用できなくなりました。リンクを解除するか、別のスポットを選んでください。',
+  },
+};

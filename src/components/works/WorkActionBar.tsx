@@ -1,0 +1,45 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { LikeButton } from '@/components/reactions/LikeButton';
+import { SaveButton } from '@/components/reactions/SaveButton';
+import { Icon } from '@/components/ui/Icon';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFormatters } from '@/hooks/common/useFormatters';
+import { shareLink } from '@/lib/shareLink';
+
+interface WorkActionBarProps {
+  work: Schemas['WorkSummary'];
+  onShowComments: () => void;
+}
+
+export function WorkActionBar({ work, onShowComments }: WorkActionBarProps) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const shareTitle = t('works.byAuthor', { name: work.author.displayName });
+  return (
+    <View className="flex-row items-center gap-1 px-2 pt-1">
+      <LikeButton work={work} variant="plain" />
+      <Touchable
+        aria-label={t('works.showComments', { count: work.commentCount })}
+        className="h-11 flex-row items-center gap-1.5 px-2"
+        onPress={onShowComments}
+      >
+        <Icon icon={MessageCircle} size={22} />
+        <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE}>{formatNumber(work.commentCount)}</Text>
+      </Touchable>
+      <Touchable
+        aria-label={t('common.share')}
+        className="ml-auto h-11 w-11 items-center justify-center"
+        onPress={() => shareLink(shareTitle, `works/${work.id}`)}
+      >
+        <Icon icon={Share} size={22} />
+      </Touchable>
+      <SaveButton targetType="work" target={work} variant="plain" />
+    </View>
+  );
+}
