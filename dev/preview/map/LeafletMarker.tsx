@@ -1,0 +1,46 @@
+import { divIcon, Marker } from 'leaflet';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
+import { createPortal } from 'react-dom';
+
+import type { MapMarkerProps } from '@/services/map/types';
+
+import { unwrapLongitude } from './camera';
+import { LeafletMapContext } from './useLeafletMap';
+
+const RAISED_Z_INDEX_OFFSET = 10_000;
+
+export function LeafletMarker({
+  position,
+  size,
+  label,
+  isRaised,
+  onPress,
+  children,
+}: MapMarkerProps) {
+  const map = useContext(LeafletMapContext);
+  const [content] = useState(() => document.createElement('div'));
+  const handlePress = useEffectEvent(() => onPress?.());
+  const { lat, lng } = position;
+  const isInteractive = onPress !== undefined;
+
+  useEffect(() => {
+    if (!map) return;
+    const marker = new Marker([lat, unwrapLongitude(map, lng)], {
+      icon: divIcon({ html: content, iconSize: [size, size], className: '' }),
+      interactive: isInteractive,
+      keyboard: isInteractive,
+      zIndexOffset: isRaised ? RAISED_Z_INDEX_OFFSET : 0,
+    });
+    const moveToVisibleWorld = () => marker.setLatLng([lat, unwrapLongitude(map, lng)]);
+    marker.on('click keypress', () => handlePress()).addTo(map);
+    marker.getElement()?.setAttribute('role', isInteractive ? 'button' : 'img');
+    marker.getElement()?.setAttribute('aria-label', label);
+    map.on('move', moveToVisibleWorld);
+    return () => {
+      map.off('move', moveToVisibleWorld);
+      marker.remove();
+    };
+  }, [map, content, lat, lng, size, label, isRaised, isInteractive]);
+
+  return createPortal(children, content);
+}
