@@ -1,6 +1,21 @@
-export function LikeButton(_props: {
-  work: { id: string; isLiked: boolean; likeCount: number };
-  variant: 'photo' | 'plain';
-}) {
-  return null;
+import Heart from 'lucide-react-native/icons/heart';
+import { useTranslation } from 'react-i18next';
+
+import { useLike, type LikeTarget } from '@/hooks/reactions/useReaction';
+
+import { ReactionButton } from './ReactionButton';
+
+export function LikeButton({ work, variant }: { work: LikeTarget; variant: 'photo' | 'plain' }) {
+  const { t } = useTranslation();
+  const like = useLike(work);
+  return (
+    <ReactionButton
+      icon={Heart}
+      activeColor="danger"
+      label={t('social.reactions.like')}
+      countLabel={t('social.reactions.likeCount', { count: like.count })}
+      variant={variant}
+      reaction={like}
+    />
+  );
 }

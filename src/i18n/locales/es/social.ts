@@ -1,4 +1,110 @@
 import type { Translated } from '../../types';
 import type { social as english } from '../en/social';
 
-export const social: Translated<typeof english> = { errors: {} };
+export const social: Translated<typeof english> = {
+  reactions: {
+    like: 'Me gusta',
+    save: 'Guardar',
+    saved: 'Guardado',
+    likeCount_one: '{{count, number}} me gusta',
+    likeCount_other: '{{count, number}} me gusta',
+    saveCount_one: 'Guardado {{count, number}} vez',
+    saveCount_other: 'Guardado {{count, number}} veces',
+    failed: {
+      like: 'No se ha podido cambiar tu me gusta. {{reason}}',
+      save: 'No se han podido cambiar tus guardados. {{reason}}',
+    },
+  },
+  kinds: {
+    spot: 'Lugares',
+    work: 'Obras',
+    collection: 'Colecciones',
+  },
+  saved: {
+    empty: {
+      spot: 'Aún no has guardado lugares',
+      work: 'Aún no has guardado obras',
+      collection: 'Aún no has guardado colecciones',
+    },
+    emptyHint: 'Toca el marcador de todo lo que quieras volver a ver.',
+    explore: 'Ir a Descubrir',
+  },
+  comments: {
+    title: 'Comentarios',
+    titleWithCount: 'Comentarios · {{total, number}}',
+    add: 'Añade un comentario',
+    send: 'Enviar',
+    signIn: 'Inicia sesión para comentar',
+    empty: 'Aún no hay comentarios',
+    emptyHint: 'Haz una pregunta o comparte un consejo.',
+    reply: 'Responder',
+    replyTo: 'Responder a {{name}}',
+    replyingTo: 'Respondiendo a {{name}}',
+    cancelReply: 'Cancelar respuesta',
+    replyPosted: 'Respuesta publicada',
+    showReplies_one: 'Ver {{count, number}} respuesta',
+    showReplies_other: 'Ver {{count, number}} respuestas',
+    moreReplies: 'Ver más respuestas',
+    hideReplies: 'Ocultar respuestas',
+    menuTitle: 'Comentario de {{name}}',
+    deleteTitle: '¿Eliminar este comentario?',
+    deleteMessage: 'No se puede deshacer.',
+    deleteWithRepliesMessage: 'También se eliminarán sus respuestas.',
+  },
+  collections: {
+    itemCount: {
+      spot_one: '{{count, number}} lugar',
+      spot_other: '{{count, number}} lugares',
+      work_one: '{{count, number}} obra',
+      work_other: '{{count, number}} obras',
+    },
+    empty: 'Aún no hay nada aquí',
+    add: {
+      spot: 'Añadir lugares',
+      work: 'Añadir obras',
+    },
+    untitledWork: 'Obra de {{name}}',
+    deleteTitle: '¿Eliminar esta colección?',
+    deleteMessage: 'También se eliminan sus comentarios. Los lugares y las obras se conservan.',
+    deleted: 'Colección eliminada',
+  },
+  picker: {
+    title: 'Guardar en',
+    savedHint: 'Solo tú puedes verlo',
+    addToCollection: 'Añadir a una colección',
+    more: 'Mostrar más',
+    added: 'Añadido a «{{title}}»',
+  },
+  form: {
+    newTitle: 'Nueva colección',
+    editTitle: 'Editar colección',
+    title: 'Título',
+    titlePlaceholder: 'Amaneceres junto al mar',
+    description: 'Descripción',
+    descriptionPlaceholder: '¿Qué tienen en común?',
+    items: 'En esta colección',
+    itemsHint:
+      'Todo el mundo puede ver una colección. Los tres primeros elementos forman la portada.',
+    remove: 'Quitar {{title}}',
+    move: 'Mover {{title}}',
+    moveToTop: 'Mover al principio',
+    moveUp: 'Subir',
+    moveDown: 'Bajar',
+    moveToBottom: 'Mover al final',
+    removedItems:
+      'Algunos elementos ya no están disponibles y se han quitado. Revisa la lista y vuelve a intentarlo.',
+    search: {
+      spot: 'Buscar lugares',
+      work: 'Buscar obras',
+    },
+    mine: 'Míos',
+    nothingHere: 'Aquí no hay nada que añadir',
+    showAll: 'Mostrar todo',
+    done: 'Listo · {{total, number}} en total',
+  },
+  errors: {
+    collection_full: 'Una colección admite hasta 200 elementos. Quita uno primero.',
+    unknown_item: 'Ya no está disponible y no se puede añadir.',
+    unknown_comment: 'El comentario al que respondes se ha eliminado.',
+  },
+};
