@@ -6,6 +6,7 @@ from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.users import MEMBER_EMAIL, MODERATOR_EMAIL, SEED_LOGINS, USER_EMAIL
+from standpoint.comments.models import Comment
 from standpoint.core.clock import get_current_time
 from standpoint.core.targets import Target, TargetType
 from standpoint.messages.models import Message, ThreadMember
@@ -13,10 +14,18 @@ from standpoint.messages.schemas import MessageCreate
 from standpoint.messages.service import mark_thread_read, open_thread, send_message
 from standpoint.notifications.models import Notification, NotificationCategory, NotificationCode
 from standpoint.notifications.service import create_notification
+from standpoint.reactions.models import Like, Save
 from standpoint.spots.models import Spot
 from standpoint.users.models import User
+from standpoint.works.models import Work
 
 UNREAD_COUNTS = {NotificationCategory.INTERACTIONS: 2, NotificationCategory.SYSTEM: 1}
+INTERACTION_COUNT_PER_CODE = 3
+INTERACTIONS: list[tuple[NotificationCode, type[Like | Save | Comment], type[Work | Spot]]] = [
+    (NotificationCode.WORK_LIKED, Like, Work),
+    (NotificationCode.CONTENT_SAVED, Save, Spot),
+    (NotificationCode.COMMENT_ADDED, Comment, Work),
+]
 
 # Sender, age in minutes and text. A member has read everything up to their own last message.
 CONVERSATIONS = [
@@ -67,8 +76,28 @@ async def seed_conversation(
     )
 
 
+async def notify_of_interactions(session: AsyncSession, user: User) -> None:
+    """The likes, saves and comments steps insert rows directly, which notifies nobody."""
+    for code, interaction_model, content_model in INTERACTIONS:
+        interactions = await session.scalars(
+            select(interaction_model)
+            .join(content_model)
+            .where(content_model.author_id == user.id)
+            .order_by(interaction_model.id)
+            .limit(INTERACTION_COUNT_PER_CODE)
+        )
+        for interaction in interactions.all():
+            if isinstance(interaction, Comment):
+                actor_id, target = interaction.author_id, Target(TargetType.COMMENT, interaction.id)
+            elif isinstance(interaction, Like | Save) and interaction.target:
+                actor_id, target = interaction.user_id, interaction.target
+            await create_notification(
+                session, user_id=user.id, code=code, actor_id=actor_id, target=target
+            )
+
+
 async def seed_notifications(session: AsyncSession, user: User) -> None:
-    """Add a moderation outcome, and age what the earlier seed steps notified `user` of."""
+    await notify_of_interactions(session, user)
     if spot_id := await session.scalar(select(Spot.id).filter_by(author_id=user.id).limit(1)):
         await create_notification(
             session,

@@ -1,0 +1,59 @@
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import { useShallow } from 'zustand/react/shallow';
+
+import { ApiError, NETWORK_ERROR_CODE } from '@/api/ApiError';
+import { sendMessage } from '@/api/messageSocket';
+import { useAccount } from '@/hooks/accounts/useAccount';
+import { usePublishWithMedia } from '@/hooks/media/usePublishWithMedia';
+import { describeError } from '@/i18n/errorMessages';
+import { showToast } from '@/stores/feedbackStore';
+import { removeFromOutbox, useOutboxStore, type OutboxMessage } from '@/stores/outboxStore';
+
+import { insertMessage, refreshThreads } from './inboxCache';
+
+const SEND_MUTATION_KEY = ['sendMessage'];
+
+export type UnsentMessage = OutboxMessage & { status: 'sending' | 'failed' };
+
+/** The user's unacknowledged messages, oldest first. Those from before a restart are `failed`. */
+export function useUnsentMessages(threadId: string): UnsentMessage[] {
+  const accountId = useAccount()?.id;
+  const messages = useOutboxStore(
+    useShallow((state) =>
+      state.messages.filter((item) => item.threadId === threadId && item.senderId === accountId),
+    ),
+  );
+  const sendingIds = useMutationState({
+    filters: { mutationKey: SEND_MUTATION_KEY, status: 'pending' },
+    select: (mutation) => (mutation.state.variables as OutboxMessage).id,
+  });
+  return messages.map((message) => ({
+    ...message,
+    status: sendingIds.includes(message.id) ? 'sending' : 'failed',
+  }));
+}
+
+/** Returns a function that sends a message of the outbox, and removes it there once stored. */
+export function useSendMessage(threadId: string): (message: OutboxMessage) => void {
+  const queryCache = useQueryClient();
+  const publishWithMedia = usePublishWithMedia('message');
+  const { mutate } = useMutation({
+    mutationKey: SEND_MUTATION_KEY,
+    // Mutations of one scope run serially, so a text cannot overtake an uploading image.
+    scope: { id: threadId },
+    mutationFn: ({ id, text, image }: OutboxMessage) =>
+      publishWithMedia(image ? [image] : [], ([imageId]) =>
+        sendMessage(threadId, { id, text, imageId }),
+      ),
+    async onSuccess(message) {
+      await insertMessage(queryCache, message);
+      removeFromOutbox(message.id);
+    },
+    onError(error) {
+      if (error instanceof ApiError && error.code === NETWORK_ERROR_CODE) return;
+      showToast(describeError(error));
+      refreshThreads(queryCache);
+    },
+  });
+  return mutate;
+}
