@@ -43,18 +43,10 @@ def encode_video(*options, duration_sec=1, extension="mp4"):
     """Return a 64x48 clip with sound. `options` are ffmpeg's output options."""
     with TemporaryDirectory() as directory:
         path = Path(directory) / f"clip.{extension}"
-        inputs = [
-            "-f",
-            "lavfi",
-            "-i",
-            "testsrc=size=64x48:rate=5",
-            "-f",
-            "lavfi",
-            "-i",
-            "sine=sample_rate=8000",
-        ]
+        picture = ["-f", "lavfi", "-i", "testsrc=size=64x48:rate=5"]
+        sound = ["-f", "lavfi", "-i", "sine=sample_rate=8000"]
         outputs = ["-t", str(duration_sec), "-pix_fmt", "yuv420p", *options, path]
-        subprocess.run(["ffmpeg", *inputs, *outputs], check=True, capture_output=True)
+        subprocess.run(["ffmpeg", *picture, *sound, *outputs], check=True, capture_output=True)
         return path.read_bytes()
 
 

@@ -8,7 +8,10 @@ export type MediaRoutes = {
 };
 
 export const mediaScreens = (
-  <>
-    <RootStack.Screen name="MediaViewer" component={MediaViewerScreen} />
-  </>
+  <RootStack.Screen
+    name="MediaViewer"
+    component={MediaViewerScreen}
+    // The back swipe would take the gesture that turns a page.
+    options={{ animation: 'fade', gestureEnabled: false }}
+  />
 );
