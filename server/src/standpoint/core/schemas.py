@@ -19,6 +19,14 @@ class RequestModel(ApiModel):
     model_config = ConfigDict(extra="forbid")
 
 
+class NameMatch(ApiModel):
+    """The name, translation or alternate name that matched, and the range in code points."""
+
+    text: str
+    start: int
+    end: int
+
+
 def constrain_text(max_length: int, min_length: int = 0) -> StringConstraints:
     """Trim the text, count its code points, and refuse NUL, which PostgreSQL cannot store."""
     return StringConstraints(

@@ -3,9 +3,10 @@ from collections.abc import Collection
 from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from standpoint.core.schemas import NameMatch
 from standpoint.core.search_text import find_match_range, match_prefix, normalize_search_text
 from standpoint.geo.models import SIZE_CLASS_MIN_WEIGHTS, Settlement, SettlementTerm
-from standpoint.geo.schemas import SettlementMatch, SettlementSummary
+from standpoint.geo.schemas import SettlementSummary
 
 MAX_SETTLEMENT_COUNT = 8
 # A large city has a transliteration for almost every shorter prefix: "sy" would find Seoul.
@@ -54,7 +55,7 @@ def create_summary(settlement: Settlement, spellings: str, query: str) -> Settle
         country_code=settlement.country_code,
         lat=settlement.lat,
         lng=settlement.lng,
-        match=SettlementMatch(text=text, start=start, end=end),
+        match=NameMatch(text=text, start=start, end=end),
     )
 
 

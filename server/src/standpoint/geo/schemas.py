@@ -1,4 +1,4 @@
-from standpoint.core.schemas import ApiModel
+from standpoint.core.schemas import ApiModel, NameMatch
 
 
 class ReverseGeocoding(ApiModel):
@@ -9,14 +9,6 @@ class ReverseGeocoding(ApiModel):
     time_zone: str
 
 
-class SettlementMatch(ApiModel):
-    """The name or alternate name that matched, and the matched range in code points."""
-
-    text: str
-    start: int
-    end: int
-
-
 class SettlementSummary(ApiModel):
     id: int
     name: str
@@ -24,7 +16,7 @@ class SettlementSummary(ApiModel):
     country_code: str
     lat: float
     lng: float
-    match: SettlementMatch
+    match: NameMatch
 
 
 class SettlementList(ApiModel):

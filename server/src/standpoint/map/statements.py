@@ -29,6 +29,8 @@ from standpoint.users.visibility import match_visible
 MAX_MARKER_COUNT = 500
 # One extra row reveals that the box holds more than the maximum.
 PROBE_LIMIT = literal_column(str(MAX_MARKER_COUNT + 1), Integer)
+# Coarse steps, so that the sample of a cell rarely changes as other cells enter or leave the box.
+CELL_SAMPLE_SIZES = (256, 64, 16, 4)
 
 WEST, SOUTH, EAST, NORTH = (
     bindparam(name, type_=Float) for name in ("west", "south", "east", "north")
@@ -74,7 +76,8 @@ def select_sampled_spots(names: ParameterNames, *, has_type_filter: bool) -> Sta
         .join_from(CELLS, first_spot, true())
         .subquery()
     )
-    cell_limit = bindparam("spot_limit", type_=Integer) // occupied_cells.c.cell_count
+    share = bindparam("spot_limit", type_=Integer) // occupied_cells.c.cell_count
+    cell_limit = case(*((share >= size, size) for size in CELL_SAMPLE_SIZES), else_=1)
     spots = select_cell_spots(occupied_cells, names, has_type_filter).limit(cell_limit).lateral()
     return select(spots).join_from(occupied_cells, spots, true())
 

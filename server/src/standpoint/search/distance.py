@@ -44,7 +44,7 @@ ORIGIN = func.cube(bindparam("origin", type_=ARRAY(Float)))
 # The straight line through the unit sphere, which grows with the distance along its surface.
 CHORD_LENGTH = literal_column(UNIT_VECTOR_SQL).op("<->", return_type=Float)(ORIGIN)
 
-# The geohash grid cells of a query, and the condition that a position lies in one of them.
+# One row per geohash grid cell that a query covers.
 CELLS = (
     func.unnest(bindparam("cells", type_=ARRAY(BigInteger)))
     .table_valued("first_geohash")

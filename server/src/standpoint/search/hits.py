@@ -8,7 +8,8 @@ from sqlalchemy import Integer, literal_column
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standpoint.core.pagination import PAGE_SIZE
-from standpoint.search.schemas import NameMatch, SpotListItem
+from standpoint.core.schemas import NameMatch
+from standpoint.search.schemas import SpotListItem
 from standpoint.spots.queries import load_summary_fields
 
 # One extra row reveals a next page. As a literal, it lets PostgreSQL reuse one plan.

@@ -23,6 +23,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standpoint.core.pagination import create_cursor_error, decode_cursor
+from standpoint.core.schemas import NameMatch
 from standpoint.core.search_text import (
     LAST_CODE_POINT,
     MAX_TERM_LENGTH,
@@ -39,7 +40,7 @@ from standpoint.search.filters import (
     list_filter_conditions,
 )
 from standpoint.search.hits import HIT_LIMIT, Hit
-from standpoint.search.schemas import NameMatch, SpotFilter, SpotListQuery, SpotResultCount
+from standpoint.search.schemas import SpotFilter, SpotListQuery, SpotResultCount
 from standpoint.spots.index_models import SpotTerm
 from standpoint.spots.models import Spot
 from standpoint.spots.terms import NAME_START_RANK, WORD_START_RANK

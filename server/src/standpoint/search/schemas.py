@@ -10,6 +10,7 @@ from standpoint.core.schemas import (
     CountryCode,
     Latitude,
     Longitude,
+    NameMatch,
     SearchQuery,
     constrain_text,
 )
@@ -52,14 +53,6 @@ class NearbyQuery(ApiModel):
     lat: Latitude
     lng: Longitude
     radius_m: float = Field(default=NEARBY_RADIUS_M, gt=0, le=5 * NEARBY_RADIUS_M)
-
-
-class NameMatch(ApiModel):
-    """The name or translated name that matched, and the matched range in code points."""
-
-    text: str
-    start: int
-    end: int
 
 
 class SpotListItem(SpotSummary):

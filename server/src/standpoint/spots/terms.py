@@ -1,7 +1,7 @@
 """Derives the search terms of a spot from its name and its translated names."""
 
 from collections.abc import Mapping
-from os.path import commonprefix
+from itertools import takewhile
 from typing import NamedTuple
 
 from standpoint.core.search_text import list_search_terms
@@ -20,6 +20,11 @@ class Term(NamedTuple):
     language: str | None
 
 
+def count_shared_characters(text: str, other_text: str) -> int:
+    """Return the length of the common prefix."""
+    return sum(takewhile(bool, map(str.__eq__, text, other_text)))
+
+
 def list_spot_terms(name: str, translated_names: Mapping[str, str]) -> list[Term]:
     """Return terms of which a query matches at most one: a name's start before a later word,
     and the original name before a translation."""
@@ -33,7 +38,7 @@ def list_spot_terms(name: str, translated_names: Mapping[str, str]) -> list[Term
     terms: list[Term] = []
     preferred_texts: list[str] = []
     for rank, text, language in sorted(candidates, key=lambda candidate: candidate[0]):
-        shared_lengths = (len(commonprefix([text, other])) for other in preferred_texts)
+        shared_lengths = (count_shared_characters(text, other) for other in preferred_texts)
         min_query_length = max(shared_lengths, default=0) + 1
         if min_query_length <= len(text):
             tie_break = terms_by_language[language][0][:TIE_BREAK_LENGTH] if rank else ""
