@@ -8,8 +8,7 @@ type WorkFilter = Omit<QueryOf<'/works'>, 'cursor'>;
 
 export const workKeys = {
   all: ['works'] as const,
-  lists: ['works', 'list'] as const,
-  list: (filter: WorkFilter) => [...workKeys.lists, filter] as const,
+  list: (filter: WorkFilter) => [...workKeys.all, 'list', filter] as const,
   detail: (workId: string) => [...workKeys.all, 'detail', workId] as const,
 };
 

@@ -42,7 +42,7 @@ export function SpotWorksSection({ spot }: { spot: Schemas['SpotSummary'] }) {
           <View className="flex-row flex-wrap">
             {works?.slice(0, PREVIEW_COUNT).map((work) => (
               <View key={work.id} className="w-1/3 p-1">
-                <WorkThumbnail work={work} aspectRatio={3 / 4} />
+                <WorkThumbnail work={work} />
               </View>
             ))}
           </View>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
@@ -12,13 +13,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { shareLink } from '@/lib/shareLink';
 
-interface WorkActionBarProps {
-  work: Schemas['WorkSummary'];
-  onShowComments: () => void;
-}
-
-export function WorkActionBar({ work, onShowComments }: WorkActionBarProps) {
+export function WorkActionBar({ work }: { work: Schemas['WorkSummary'] }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatNumber } = useFormatters();
   const shareTitle = t('works.byAuthor', { name: work.author.displayName });
   return (
@@ -27,7 +24,7 @@ export function WorkActionBar({ work, onShowComments }: WorkActionBarProps) {
       <Touchable
         aria-label={t('works.showComments', { count: work.commentCount })}
         className="h-11 flex-row items-center gap-1.5 px-2"
-        onPress={onShowComments}
+        onPress={() => navigation.navigate('Comments', { targetType: 'work', targetId: work.id })}
       >
         <Icon icon={MessageCircle} size={22} />
         <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE}>{formatNumber(work.commentCount)}</Text>

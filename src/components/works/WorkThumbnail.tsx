@@ -13,11 +13,11 @@ import { Touchable } from '@/components/ui/Touchable';
 
 interface WorkThumbnailProps {
   work: Schemas['WorkSummary'];
-  aspectRatio: number;
+  aspectRatio?: number;
 }
 
 /** A work's cover at its parent's width, leading to the work. */
-export function WorkThumbnail({ work, aspectRatio }: WorkThumbnailProps) {
+export function WorkThumbnail({ work, aspectRatio = 3 / 4 }: WorkThumbnailProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
