@@ -19,7 +19,9 @@ export function VideoPlayback({ uri, isActive, onError }: VideoPlaybackProps) {
     createdPlayer.timeUpdateEventInterval = VISIBILITY_CHECK_INTERVAL_SEC;
   });
 
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
 
   useEffect(() => {
     if (!isActive) player.pause();

@@ -6,6 +6,7 @@ import { readPhotoMetadata } from '@/lib/media/exif';
 import { createTaskQueue } from '@/lib/media/taskQueue';
 import type { MediaService } from '@/services/media/types';
 import { useDraftStore } from '@/stores/draftStore';
+import { useOutboxStore } from '@/stores/outboxStore';
 import { setDraftFileRecord, useDraftFileStore } from '@/stores/uploadStore';
 
 const UNREFERENCED_FILE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
@@ -40,8 +41,8 @@ export async function deleteDraftFile(service: MediaService, fileName: string): 
 
 /** Deletes the files that discarded drafts have left. */
 export async function deleteUnreferencedDraftFiles(service: MediaService): Promise<void> {
-  // File names are UUIDs, so a text search finds them in the values of any form.
-  const draftsText = JSON.stringify(useDraftStore.getState().draftsByUser);
+  // File names are UUIDs, so a text search finds them in any form or unsent message.
+  const draftsText = JSON.stringify([useDraftStore.getState(), useOutboxStore.getState()]);
   for (const [fileName, record] of Object.entries(useDraftFileStore.getState().recordsByName)) {
     const isExpired = record && Date.now() - record.savedAt > UNREFERENCED_FILE_LIFETIME_MS;
     if (isExpired && !draftsText.includes(fileName)) await deleteDraftFile(service, fileName);
