@@ -20,6 +20,7 @@ from standpoint.core.settings import Settings
 from standpoint.media.store import create_media_store
 from standpoint.metadata import metadata
 from standpoint.providers import Providers
+from tests.factories.users import create_user
 from tests.fakes.mailer import FakeMailer
 
 hypothesis.settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None)
@@ -114,3 +115,13 @@ def sign_in(database, settings):
         return {"Authorization": f"Bearer {token}"}
 
     return create_headers
+
+
+@pytest.fixture
+async def user(database):
+    return await create_user(database)
+
+
+@pytest.fixture
+async def headers(sign_in, user):
+    return await sign_in(user)

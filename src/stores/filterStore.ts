@@ -27,3 +27,12 @@ export function resetFilter(): void {
 export function convertFilterToQuery({ types, countryCode, region }: Omit<SpotFilter, 'category'>) {
   return { type: types, countryCode: countryCode ?? undefined, region: region ?? undefined };
 }
+
+export function setFilterTypes(types: SpotFilter['types']): void {
+  useFilterStore.setState({ types });
+}
+
+/** Counts the conditions that narrow a spot list: each type, the country and the region. */
+export function countFilterConditions({ types, countryCode, region }: SpotFilter): number {
+  return types.length + (countryCode ? 1 : 0) + (region ? 1 : 0);
+}

@@ -23,3 +23,5 @@ export const spotTypeIcons = {
   aerial: Drone,
   other: Aperture,
 };
+
+export const SPOT_TYPES = Object.keys(spotTypeIcons) as (keyof typeof spotTypeIcons)[];

@@ -20,7 +20,7 @@ export const spotPaths = {
 
 export const spotScreens = (
   <>
-    <RootStack.Screen name="Search" component={SearchScreen} />
+    <RootStack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
     <RootStack.Screen name="BrowseTypes" component={BrowseTypesScreen} />
     <RootStack.Screen name="SpotType" component={SpotTypeScreen} />
     <RootStack.Screen name="SpotDetail" component={SpotDetailScreen} />

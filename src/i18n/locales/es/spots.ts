@@ -1,4 +1,45 @@
 import type { Translated } from '../../types';
 import type { spots as english } from '../en/spots';
 
-export const spots: Translated<typeof english> = { errors: {} };
+export const spots: Translated<typeof english> = {
+  types: {
+    railway: 'Ferrocarril',
+    urban: 'Urbano',
+    nature: 'Naturaleza',
+    architecture: 'Arquitectura',
+    culture: 'Cultura',
+    nightscape: 'Nocturno',
+    portrait: 'Retrato',
+    wildlife: 'Fauna',
+    transport: 'Transporte',
+    aerial: 'Aéreo',
+    other: 'Otros',
+  },
+  typeDescriptions: {
+    railway: 'Viaductos, estaciones y miradores donde el tren se une al paisaje.',
+    urban: 'Horizontes urbanos, calles y la vida entre edificios.',
+    nature: 'Montañas, costas, bosques y cascadas.',
+    architecture: 'Edificios, puentes e interiores, antiguos y modernos.',
+    culture: 'Templos, mercados, fiestas y tradiciones vivas.',
+    nightscape: 'Cielos oscuros, auroras y ciudades de noche.',
+    portrait: 'Fondos y luz que favorecen a las personas.',
+    wildlife: 'Observatorios, colonias y senderos para ver animales con respeto.',
+    transport: 'Carreteras, puertos y pistas: todo lo que se mueve, salvo trenes.',
+    aerial: 'Vistas desde arriba, con dron, avión o desde lo alto.',
+    other: 'Buenos lugares que no encajan en otro tipo.',
+  },
+  count_one: '{{count, number}} lugar',
+  count_other: '{{count, number}} lugares',
+  cappedCount: '{{count, number}}+ lugares',
+  fields: {
+    transport: 'Cómo llegar',
+    gearAdvice: 'Equipo',
+    bestTime: 'Mejor momento',
+    tips: 'Consejos',
+    notes: 'Conviene saber',
+  },
+  nearby: 'Cerca',
+  sameType: 'Más de {{type}}',
+  directions: 'Cómo ir',
+  noMapsApp: 'Instala una app de mapas para ver la ruta.',
+};

@@ -1,0 +1,63 @@
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+
+import { callApi } from './client';
+import { cursorPaging } from './queryCache';
+import type { QueryOf } from './types';
+
+export const spotKeys = {
+  all: ['spots'] as const,
+  detail: (spotId: string) => ['spots', 'detail', spotId] as const,
+};
+
+export function spotListQuery(query: QueryOf<'/spots'>) {
+  return infiniteQueryOptions({
+    queryKey: [...spotKeys.all, 'list', query],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      callApi('get', '/spots', { query: { ...query, cursor }, signal }),
+    ...cursorPaging,
+  });
+}
+
+export function spotCountQuery(query: QueryOf<'/spot-count'>) {
+  return queryOptions({
+    queryKey: [...spotKeys.all, 'count', query],
+    queryFn: ({ signal }) => callApi('get', '/spot-count', { query, signal }),
+  });
+}
+
+export function spotTypesQuery() {
+  return queryOptions({
+    queryKey: [...spotKeys.all, 'types'],
+    queryFn: ({ signal }) => callApi('get', '/spot-types', { signal }),
+  });
+}
+
+export function spotRegionsQuery(query: QueryOf<'/geo/regions'>) {
+  return queryOptions({
+    queryKey: [...spotKeys.all, 'regions', query],
+    queryFn: ({ signal }) => callApi('get', '/geo/regions', { query, signal }),
+  });
+}
+
+export function spotDetailQuery(spotId: string) {
+  return queryOptions({
+    queryKey: spotKeys.detail(spotId),
+    queryFn: ({ signal }) =>
+      callApi('get', '/spots/{spot_id}', { path: { spot_id: spotId }, signal }),
+  });
+}
+
+export function relatedSpotsQuery(spotId: string) {
+  return queryOptions({
+    queryKey: [...spotKeys.all, 'related', spotId],
+    queryFn: ({ signal }) =>
+      callApi('get', '/spots/{spot_id}/related', { path: { spot_id: spotId }, signal }),
+  });
+}
+
+export function nearbySpotsQuery(query: QueryOf<'/spots-nearby'>) {
+  return queryOptions({
+    queryKey: [...spotKeys.all, 'nearby', query],
+    queryFn: ({ signal }) => callApi('get', '/spots-nearby', { query, signal }),
+  });
+}
