@@ -22,7 +22,8 @@ OPTIONAL_MARK = regex.compile(
     r"(?<=[\p{Greek}\p{Arabic}\p{Hebrew}]\p{M}*)\p{M}|(?<=е)\u0308|(?<=[аеиоуыэюя])\u0301"
 )
 INVISIBLE_CHARACTER = regex.compile(r"[\p{Default_Ignorable_Code_Point}\N{ARABIC TATWEEL}]")
-SEPARATOR = regex.compile(r"[^\p{L}\p{N}\p{M}]|(?<![\p{L}\p{M}])\p{M}+")
+NON_WORD_CHARACTER = regex.compile(r"[^\p{L}\p{N}\p{Mn}\p{Mc}]")
+HANGUL_LETTER = regex.compile(r"\p{Hangul}")
 UNSPACED_LETTER = regex.compile(
     r"[\p{Han}\p{Hiragana}\p{Katakana}ー\p{Hangul}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}]"
 )
@@ -47,16 +48,18 @@ class NormalizedText:
 @lru_cache(maxsize=8192)
 def fold_grapheme(grapheme: str) -> FoldedGrapheme:
     """Fold case, width and accents. A separator becomes a space, and an apostrophe nothing."""
-    if grapheme in APOSTROPHES:
+    text = INVISIBLE_CHARACTER.sub("", grapheme)
+    if not text or text in APOSTROPHES:
         return FoldedGrapheme("", False)
-    text = unicodedata.normalize("NFKD", SEPARATOR.sub(" ", INVISIBLE_CHARACTER.sub("", grapheme)))
-    text = OPTIONAL_MARK.sub("", text.casefold())
+    if not text[0].isalnum():
+        return FoldedGrapheme(" ", False)
+    text = OPTIONAL_MARK.sub("", unicodedata.normalize("NFKD", text).casefold())
     text = LATIN_RUN.sub(lambda match: anyascii(match[0]).lower(), text)
-    text = unicodedata.normalize("NFC", text.translate(FINAL_TO_INITIAL_JAMO))
-    if regex.match(r"\p{Hangul}", text):
-        text = unicodedata.normalize("NFD", text)
-    text = "".join(SEPARATOR.sub(" ", text.translate(KATAKANA_TO_HIRAGANA)).split()) or text[:1]
-    return FoldedGrapheme(SEPARATOR.sub(" ", text), UNSPACED_LETTER.match(text) is not None)
+    text = NON_WORD_CHARACTER.sub("", text).translate(KATAKANA_TO_HIRAGANA | FINAL_TO_INITIAL_JAMO)
+    # Hangul stays decomposed, so that an unfinished syllable is a prefix of the finished one.
+    if not HANGUL_LETTER.match(text):
+        text = unicodedata.normalize("NFC", text)
+    return FoldedGrapheme(text or " ", UNSPACED_LETTER.match(text) is not None)
 
 
 def analyze_text(source: str) -> NormalizedText:
