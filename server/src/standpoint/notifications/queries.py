@@ -1,14 +1,14 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, false, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standpoint.collections.models import Collection
 from standpoint.comments.models import COMMENTABLE_TYPES, Comment
 from standpoint.content.queries import CONTENT_MODELS, Content
+from standpoint.core.media_urls import build_media_url
 from standpoint.core.pagination import Page, create_page, select_newest_page
 from standpoint.dynamics.models import Dynamic
-from standpoint.media.models import Media
 from standpoint.notifications.models import Notification, NotificationCategory, NotificationCode
 from standpoint.notifications.schemas import NotificationDetail
 from standpoint.spots.models import Spot
@@ -45,11 +45,16 @@ def select_visible_notifications(
             getattr(Notification, f"{target_type}_id"), Comment.get_target_column(target_type)
         )
         statement = statement.outerjoin(model, model.id == target_id)
+    is_visible = and_(
+        or_(Notification.actor_id.is_(None), match_unblocked(Notification.actor_id, user_id)),
+        *(match_absent_or_visible(model, user_id) for model in CONTENT_MODELS.values()),
+    )
     return statement.where(
         Notification.user_id == user_id,
         Notification.category == category,
-        or_(Notification.actor_id.is_(None), match_unblocked(Notification.actor_id, user_id)),
-        *(match_absent_or_visible(model, user_id) for model in CONTENT_MODELS.values()),
+        # COALESCE makes the planner estimate the conditions as one. Multiplied, their estimates
+        # are so low that it joins all of the user's rows instead of reading one page by index.
+        func.coalesce(is_visible, false()),
     )
 
 
@@ -57,7 +62,7 @@ def build_notification_detail(
     notification: Notification,
     comment: Comment | None,
     actor: User | None,
-    thumbnail: Media | None,
+    cover_id: UUID | None,
     target_title: str,
 ) -> NotificationDetail:
     target = comment.target if comment else notification.target
@@ -70,7 +75,7 @@ def build_notification_detail(
         target_type=target.type if target else None,
         target_id=target.id if target else None,
         target_title=target_title[:EXCERPT_LENGTH],
-        thumbnail_url=thumbnail.thumbnail_url if thumbnail else None,
+        thumbnail_url=build_media_url(cover_id, "thumbnail.webp") if cover_id else None,
         comment_excerpt=comment.body[:EXCERPT_LENGTH] if comment else None,
         read=notification.read,
         created_at=notification.created_at,
@@ -88,12 +93,12 @@ async def list_notifications(
         .correlate(Work)
         .scalar_subquery()
     )
+    cover_id = func.coalesce(Spot.cover_media_id, work_cover_id)
     target_title = func.coalesce(Spot.name, Work.caption, Collection.title, Dynamic.body, "")
     statement = (
         select_visible_notifications(user_id, category)
         .outerjoin(User, User.id == Notification.actor_id)
-        .outerjoin(Media, Media.id == func.coalesce(Spot.cover_media_id, work_cover_id))
-        .add_columns(Comment, User, Media, target_title)
+        .add_columns(Comment, User, cover_id, target_title)
     )
     rows = await session.execute(
         select_newest_page(statement, Notification.created_at, Notification.id, cursor)
