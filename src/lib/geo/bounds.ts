@@ -12,7 +12,6 @@ export interface Bounds {
 }
 
 const METERS_PER_DEGREE = 111_195;
-const TILE_SIZE = 256;
 
 /** Every longitude and the inhabited latitudes. */
 export const WORLD_BOUNDS: Bounds = { west: -180, south: -56, east: 180, north: 72 };
@@ -46,9 +45,14 @@ export function createBounds(center: Position, latSpan: number, lngSpan: number)
   };
 }
 
+/** Returns the longitude span that covers the same distance as `latSpan` does at `lat`. */
+export function convertToLongitudeSpan(latSpan: number, lat: number): number {
+  return latSpan / Math.cos(convertToRadians(lat));
+}
+
 export function createBoundsAround(center: Position, radiusMeters: number): Bounds {
   const latSpan = (2 * radiusMeters) / METERS_PER_DEGREE;
-  return createBounds(center, latSpan, latSpan / Math.cos(convertToRadians(center.lat)));
+  return createBounds(center, latSpan, convertToLongitudeSpan(latSpan, center.lat));
 }
 
 /** Multiplies both spans by `factor` around the centre. */
@@ -92,11 +96,6 @@ export function containsPosition(bounds: Bounds, { lat, lng }: Position): boolea
   const { west, south, east, north } = bounds;
   const containsLng = west <= east ? lng >= west && lng <= east : lng >= west || lng <= east;
   return containsLng && lat >= south && lat <= north;
-}
-
-/** Returns the Web Mercator zoom level at which `bounds` is `viewWidth` points wide. */
-export function getZoomLevel(bounds: Bounds, viewWidth: number): number {
-  return Math.log2((viewWidth * 360) / (TILE_SIZE * getLongitudeSpan(bounds)));
 }
 
 /** Returns the great-circle distance. */

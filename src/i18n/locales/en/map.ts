@@ -7,6 +7,7 @@ export const map = {
   markers: {
     spot: '{{type}} spot',
     event: 'Event',
+    selected: 'Selected marker',
     cluster: 'Group of {{size}}',
     minimumCount: '{{size}}+',
   },

@@ -10,6 +10,7 @@ export const map: Translated<typeof english> = {
   markers: {
     spot: 'Lugar: {{type}}',
     event: 'Evento',
+    selected: 'Marcador seleccionado',
     cluster: 'Grupo de {{size}}',
     minimumCount: '{{size}}+',
   },

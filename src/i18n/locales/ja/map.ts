@@ -10,6 +10,7 @@ export const map: Translated<typeof english> = {
   markers: {
     spot: '{{type}}のスポット',
     event: 'イベント',
+    selected: '選択中のマーカー',
     cluster: '{{size}}件のグループ',
     minimumCount: '{{size}}+',
   },

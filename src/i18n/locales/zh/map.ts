@@ -9,6 +9,7 @@ export const map: Translated<typeof english> = {
   markers: {
     spot: '{{type}}机位',
     event: '活动',
+    selected: '已选标记',
     cluster: '{{size}} 个地点',
     minimumCount: '{{size}}+',
   },

@@ -1,0 +1,28 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import { callApi } from './client';
+import { spotKeys } from './spots';
+import type { QueryOf } from './types';
+
+export const MAX_MARKER_SPOT_IDS = 20;
+
+export function markersQuery(query: QueryOf<'/map/markers'>) {
+  return queryOptions({
+    queryKey: [...spotKeys.all, 'markers', query],
+    queryFn: ({ signal }) => callApi('get', '/map/markers', { query, signal }),
+    // Every pan adds an entry of up to 500 markers.
+    gcTime: 60_000,
+  });
+}
+
+/** The server omits spots that are no longer visible. */
+export function markerSpotsQuery(spotIds: string[]) {
+  return queryOptions({
+    queryKey: [...spotKeys.all, 'markerSpots', spotIds],
+    queryFn: async ({ signal }) =>
+      spotIds.length > 0
+        ? callApi('get', '/spot-summaries', { query: { id: spotIds }, signal })
+        : { items: [] },
+    select: ({ items }) => items,
+  });
+}
