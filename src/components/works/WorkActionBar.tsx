@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
+import { AddToCollectionButton } from '@/components/collections/AddToCollectionButton';
 import { LikeButton } from '@/components/reactions/LikeButton';
 import { SaveButton } from '@/components/reactions/SaveButton';
 import { Icon } from '@/components/ui/Icon';
@@ -19,7 +20,7 @@ export function WorkActionBar({ work }: { work: Schemas['WorkSummary'] }) {
   const { formatNumber } = useFormatters();
   const shareTitle = t('works.byAuthor', { name: work.author.displayName });
   return (
-    <View className="flex-row items-center gap-1 px-2 pt-1">
+    <View className="flex-row flex-wrap items-center px-2 pt-1">
       <LikeButton work={work} variant="plain" />
       <Touchable
         aria-label={t('works.showComments', { count: work.commentCount })}
@@ -36,6 +37,7 @@ export function WorkActionBar({ work }: { work: Schemas['WorkSummary'] }) {
       >
         <Icon icon={Share} size={22} />
       </Touchable>
+      <AddToCollectionButton work={work} />
       <SaveButton targetType="work" target={work} variant="plain" />
     </View>
   );
