@@ -1,10 +1,19 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-export function CollectionList(_props: {
+import { collectionListQuery } from '@/api/collections';
+
+import { CollectionCardList } from './CollectionCardList';
+
+interface CollectionListProps {
   header: ReactElement;
   q?: string;
   ownerId?: string;
   emptyState: ReactElement;
-}) {
-  return <>{_props.header}</>;
+}
+
+/** The newest collections, one owner's, or those whose title matches `q`. */
+export function CollectionList({ q, ownerId, ...listProps }: CollectionListProps) {
+  const query = useInfiniteQuery(collectionListQuery({ q, ownerId }));
+  return <CollectionCardList query={query} {...listProps} />;
 }

@@ -67,7 +67,7 @@ export const social = {
   },
   picker: {
     title: 'Save to',
-    savedHint: 'Only you can see it',
+    savedHint: 'In your profile, under Saved',
     addToCollection: 'Add to a collection',
     more: 'Show more',
     added: 'Added to “{{title}}”',

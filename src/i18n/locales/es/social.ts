@@ -70,7 +70,7 @@ export const social: Translated<typeof english> = {
   },
   picker: {
     title: 'Guardar en',
-    savedHint: 'Solo tú puedes verlo',
+    savedHint: 'En tu perfil, en Guardado',
     addToCollection: 'Añadir a una colección',
     more: 'Mostrar más',
     added: 'Añadido a «{{title}}»',

@@ -65,7 +65,7 @@ export const social: Translated<typeof english> = {
   },
   picker: {
     title: '保存先',
-    savedHint: 'あなただけに表示されます',
+    savedHint: 'マイページの保存リスト',
     addToCollection: 'コレクションに追加',
     more: 'もっと見る',
     added: '「{{title}}」に追加しました',

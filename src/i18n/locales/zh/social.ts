@@ -65,7 +65,7 @@ export const social: Translated<typeof english> = {
   },
   picker: {
     title: '收藏到',
-    savedHint: '仅你可见',
+    savedHint: '在“我的”收藏中查看',
     addToCollection: '加入合集',
     more: '显示更多',
     added: '已加入“{{title}}”',

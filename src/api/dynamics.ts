@@ -1,0 +1,1 @@
+export const dynamicKeys = { all: ['dynamics'] as const };
