@@ -32,3 +32,9 @@ export function removeFromOutbox(messageId: string): void {
     messages: messages.filter(({ id }) => id !== messageId),
   }));
 }
+
+export function clearOutbox(senderId: string): void {
+  useOutboxStore.setState(({ messages }) => ({
+    messages: messages.filter((message) => message.senderId !== senderId),
+  }));
+}

@@ -1,17 +1,15 @@
-import { clsx } from 'clsx';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
+import { ComposerInput } from '@/components/forms/ComposerInput';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useComposer } from '@/hooks/messages/useComposer';
-import { useTheme } from '@/theme/theme';
 
 export function Composer({ threadId, senderId }: { threadId: string; senderId: string }) {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
   const composer = useComposer(threadId, senderId);
   return (
     <>
@@ -26,18 +24,9 @@ export function Composer({ threadId, senderId }: { threadId: string; senderId: s
           label={t('messages.sendPhoto')}
           onPress={composer.pickAndSendImage}
         />
-        <TextInput
-          multiline
-          aria-label={t('messages.composerLabel')}
-          placeholder={t('messages.composerLabel')}
-          className={clsx(
-            'max-h-32 min-h-11 min-w-0 flex-1 rounded-card border bg-surface px-4 py-2.5 font-inter text-[15px] leading-[22px] text-text outline-none',
-            composer.isTooLong ? 'border-danger' : 'border-inputBorder',
-          )}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+        <ComposerInput
+          label={t('messages.composerLabel')}
+          isInvalid={composer.isTooLong}
           value={composer.text}
           onChangeText={composer.setText}
         />

@@ -1,9 +1,8 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { MediaViewer } from '@/components/media/MediaViewer';
 import { Photo } from '@/components/ui/Photo';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDraftFileUri } from '@/hooks/media/useDraftFileUri';
@@ -14,25 +13,20 @@ const MAX_ASPECT_RATIO = 2;
 
 export function MessageImage({ image }: { image: Schemas['MediaDetail'] }) {
   const { t } = useTranslation();
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const navigation = useNavigation();
   const aspectRatio = Math.min(
     Math.max(image.width / image.height, MIN_ASPECT_RATIO),
     MAX_ASPECT_RATIO,
   );
   return (
-    <>
-      <Touchable
-        aria-label={t('messages.viewPhoto')}
-        className={FRAME_CLASSES}
-        style={{ aspectRatio }}
-        onPress={() => setIsViewerOpen(true)}
-      >
-        <Photo uri={image.cardUrl} blurhash={image.blurhash} />
-      </Touchable>
-      {isViewerOpen && (
-        <MediaViewer media={[image]} initialIndex={0} onClose={() => setIsViewerOpen(false)} />
-      )}
-    </>
+    <Touchable
+      aria-label={t('messages.viewPhoto')}
+      className={FRAME_CLASSES}
+      style={{ aspectRatio }}
+      onPress={() => navigation.navigate('MediaViewer', { media: [image], initialIndex: 0 })}
+    >
+      <Photo uri={image.cardUrl} blurhash={image.blurhash} />
+    </Touchable>
   );
 }
 

@@ -71,7 +71,6 @@ export function MessageList({ thread }: { thread: Schemas['ThreadDetail'] }) {
     <FlatList
       ref={listRef}
       inverted
-      testID="message-list"
       data={rows}
       keyExtractor={(row) => row.message.id}
       renderItem={({ item }) => <MessageBubble {...item} peerName={peerName} />}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { createThreadQuery, openThread, threadListQuery } from '@/api/messages';
@@ -12,11 +13,16 @@ export function useThread(threadId: string) {
   return useQuery(createThreadQuery(threadId));
 }
 
+/** Shows the chat with a user, creating its thread if there is none. */
 export function useOpenThread() {
+  const navigation = useNavigation();
   const queryCache = useQueryClient();
   return useMutation({
     mutationFn: openThread,
-    onSuccess: (thread) => queryCache.setQueryData(createThreadQuery(thread.id).queryKey, thread),
+    onSuccess(thread) {
+      queryCache.setQueryData(createThreadQuery(thread.id).queryKey, thread);
+      navigation.navigate('Chat', { threadId: thread.id });
+    },
     onError: (error) => showToast(describeError(error)),
   });
 }

@@ -6,6 +6,8 @@ import type { PushService } from './types';
 
 const CHANNEL_ID = 'messages';
 
+let hasRegistered = false;
+
 // Without a handler, a notification that arrives in the foreground is not shown.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -27,11 +29,12 @@ async function createChannel(): Promise<void> {
 /** Shows local notifications, identified by their thread's id. It requests no vendor token. */
 export const nativePushService: PushService = {
   async register() {
+    if (hasRegistered) return;
+    hasRegistered = true;
     await createChannel();
-    const { status } = await Notifications.getPermissionsAsync();
-    if (status === Notifications.PermissionStatus.UNDETERMINED) {
-      await Notifications.requestPermissionsAsync();
-    }
+    // Android 13 reports `status` as denied before its first prompt, so `canAskAgain` decides.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
   },
 
   async onReceive({ threadId, title, body }) {

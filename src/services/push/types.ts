@@ -5,7 +5,7 @@ export interface MessagePush {
 }
 
 export interface PushService {
-  /** Asks for permission to show pushes, unless the user has already answered. */
+  /** Asks for permission to show pushes, at most once per launch. */
   register(): Promise<void>;
   /** Shows `push`, in place of an earlier one of the same thread. */
   onReceive(push: MessagePush): Promise<void>;

@@ -11,7 +11,6 @@ export const messages = {
   messageUser: 'Message',
   signedOutTitle: 'Talk to other photographers',
   signedOutMessage: 'Sign in to send messages and see who likes your work.',
-  signIn: 'Sign in',
   noThreadsTitle: 'No messages yet',
   noThreadsMessage: 'Open a photographer’s profile and tap Message to start a chat.',
   browseCommunity: 'Browse the community',

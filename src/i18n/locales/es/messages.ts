@@ -14,7 +14,6 @@ export const messages: Translated<typeof english> = {
   messageUser: 'Enviar mensaje',
   signedOutTitle: 'Habla con otros fotógrafos',
   signedOutMessage: 'Inicia sesión para enviar mensajes y ver a quién le gustan tus obras.',
-  signIn: 'Iniciar sesión',
   noThreadsTitle: 'Aún no hay mensajes',
   noThreadsMessage: 'Abre el perfil de un fotógrafo y toca Enviar mensaje para empezar.',
   browseCommunity: 'Explorar la comunidad',

@@ -13,7 +13,6 @@ export const messages: Translated<typeof english> = {
   messageUser: 'メッセージを送る',
   signedOutTitle: 'ほかの写真家と話そう',
   signedOutMessage: 'ログインすると、メッセージを送ったり作品への反応を確認したりできます。',
-  signIn: 'ログイン',
   noThreadsTitle: 'メッセージはまだありません',
   noThreadsMessage: 'プロフィールの「メッセージを送る」からチャットを始められます。',
   browseCommunity: 'みんなの投稿を見る',

@@ -13,7 +13,6 @@ export const messages: Translated<typeof english> = {
   messageUser: '发私信',
   signedOutTitle: '和其他摄影师聊聊',
   signedOutMessage: '登录后即可发私信，并查看谁喜欢你的作品。',
-  signIn: '登录',
   noThreadsTitle: '还没有私信',
   noThreadsMessage: '打开摄影师的主页，点按“发私信”即可开始聊天。',
   browseCommunity: '逛逛社区',
