@@ -1,3 +1,8 @@
 import type { KeyStoreService } from '@/services/keyStore/types';
 
-export const browserKeyStoreService: KeyStoreService = {};
+const ITEM_NAME = 'preview.deviceKey';
+
+export const browserKeyStoreService: KeyStoreService = {
+  readKey: async () => localStorage.getItem(ITEM_NAME),
+  writeKey: async (key) => localStorage.setItem(ITEM_NAME, key),
+};

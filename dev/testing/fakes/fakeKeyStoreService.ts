@@ -1,5 +1,11 @@
 import type { KeyStoreService } from '@/services/keyStore/types';
 
-export function createFakeKeyStoreService() {
-  return {} satisfies KeyStoreService;
+export function createFakeKeyStoreService(): KeyStoreService {
+  let storedKey: string | null = null;
+  return {
+    readKey: async () => storedKey,
+    writeKey: async (key) => {
+      storedKey = key;
+    },
+  };
 }

@@ -1,1 +1,5 @@
-export type KeyStoreService = object;
+/** Holds the device key that encrypts the stored token. */
+export interface KeyStoreService {
+  readKey(): Promise<string | null>;
+  writeKey(key: string): Promise<void>;
+}

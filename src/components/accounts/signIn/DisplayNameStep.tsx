@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Button } from '@/components/ui/Button';
+import { displayNameSchema, MAX_DISPLAY_NAME_LENGTH } from '@/hooks/accounts/accountSchemas';
+import { useAccountForm } from '@/hooks/accounts/useAccountForm';
+import { useSaveAccount } from '@/hooks/accounts/useSaveAccount';
+
+import { FormError } from '../FormError';
+import { SignInStep } from './SignInStep';
+
+export function DisplayNameStep({ onSaved }: { onSaved: () => void }) {
+  const { t } = useTranslation();
+  const saveAccount = useSaveAccount();
+  const { form, submit, isSubmitting, errorMessage } = useAccountForm({
+    schema: displayNameSchema,
+    defaultValues: { displayName: '' },
+    onSubmit: async (values) => {
+      await saveAccount(values);
+      onSaved();
+    },
+  });
+
+  return (
+    <SignInStep title={t('accounts.signIn.nameTitle')} intro={t('accounts.signIn.nameIntro')}>
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('accounts.editProfile.displayName')}
+        characterLimit={MAX_DISPLAY_NAME_LENGTH}
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="name"
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+      <FormError message={errorMessage} />
+      <Button
+        label={t('accounts.signIn.continue')}
+        className="mt-1"
+        isLoading={isSubmitting}
+        onPress={submit}
+      />
+    </SignInStep>
+  );
+}
