@@ -1,0 +1,28 @@
+import { darkPalette, lightPalette } from './tokens';
+
+const TEXT_COLORS = ['text', 'textMuted', 'accentText', 'blueHour', 'danger', 'success'] as const;
+const BACKGROUNDS = ['background', 'surface', 'surfaceRaised', 'accentSoft'] as const;
+
+function getLuminance(hexColor: string): number {
+  const [red = 0, green = 0, blue = 0] = [1, 3, 5].map((index) => {
+    const channel = parseInt(hexColor.slice(index, index + 2), 16) / 255;
+    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function getContrast(firstColor: string, secondColor: string): number {
+  const luminances = [getLuminance(firstColor), getLuminance(secondColor)];
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+it.each([
+  ['dark', darkPalette],
+  ['light', lightPalette],
+])('keeps every text colour at 4.5:1 on every %s background', (_, palette) => {
+  const contrasts = TEXT_COLORS.flatMap((text) =>
+    BACKGROUNDS.map((background) => getContrast(palette[text], palette[background])),
+  );
+
+  expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
+});
