@@ -40,11 +40,14 @@ export async function deleteDraftFile(service: MediaService, fileName: string): 
 }
 
 /** Deletes the files that discarded drafts have left. */
-export async function deleteUnreferencedDraftFiles(service: MediaService): Promise<void> {
+export async function deleteUnreferencedDraftFiles(
+  service: MediaService,
+  minimumAgeMs = UNREFERENCED_FILE_LIFETIME_MS,
+): Promise<void> {
   // File names are UUIDs, so a text search finds them in any form or unsent message.
   const draftsText = JSON.stringify([useDraftStore.getState(), useOutboxStore.getState()]);
   for (const [fileName, record] of Object.entries(useDraftFileStore.getState().recordsByName)) {
-    const isExpired = record && Date.now() - record.savedAt > UNREFERENCED_FILE_LIFETIME_MS;
+    const isExpired = record && Date.now() - record.savedAt >= minimumAgeMs;
     if (isExpired && !draftsText.includes(fileName)) await deleteDraftFile(service, fileName);
   }
 }
