@@ -9,6 +9,7 @@ import psycopg
 import typer
 import uvicorn
 
+from dev import map_labels
 from dev.configuration import API_PORT, SMTP_PORT, create_dev_providers, create_dev_settings
 from dev.databases import create_database_if_missing, drop_database
 from dev.mail_sink import MailSink
@@ -51,6 +52,7 @@ async def serve_api(settings: Settings, host: str, *, seed: bool) -> None:
     mail_sink.start_server(SMTP_PORT)
     app = create_app(settings, database, providers)
     app.include_router(mail_sink.create_router())
+    app.include_router(map_labels.router)
     await uvicorn.Server(uvicorn.Config(app, host=host, port=API_PORT, access_log=False)).serve()
 
 

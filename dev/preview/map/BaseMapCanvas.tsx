@@ -6,33 +6,57 @@ import { useTheme } from '@/theme/theme';
 
 import { getCoarseAtlas, loadDetailedAtlas, type Atlas } from './atlas';
 import { drawBaseMap, MIN_STREET_ZOOM } from './drawBaseMap';
+import { loadTownLabels, MIN_TOWN_LABEL_ZOOM, type TownLabel } from './townLabels';
 
 const MIN_DETAILED_ZOOM = 6;
 
-/** Draws Natural Earth's countries in place of map tiles, which would need a network. */
+function needsDetailedAtlas(map: LeafletMap): boolean {
+  return map.getZoom() >= MIN_DETAILED_ZOOM && map.getZoom() < MIN_STREET_ZOOM;
+}
+
+/** Draws Natural Earth's countries and GeoNames' towns in place of tiles, which need a network. */
 export function BaseMapCanvas({ map, insetTop }: { map: LeafletMap; insetTop: number }) {
   const { isDark } = useTheme();
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const [detailedAtlas, setDetailedAtlas] = useState<Atlas | null>(null);
+  const [townLabels, setTownLabels] = useState<TownLabel[]>([]);
 
   useEffect(() => {
-    const needsDetail = () => map.getZoom() >= MIN_DETAILED_ZOOM && map.getZoom() < MIN_STREET_ZOOM;
+    let controller = new AbortController();
 
+    function loadDetails(): void {
+      controller.abort();
+      controller = new AbortController();
+      // If a request fails, the map stays usable with what it already has.
+      if (needsDetailedAtlas(map)) loadDetailedAtlas().then(setDetailedAtlas, () => {});
+      if (map.getZoom() >= MIN_TOWN_LABEL_ZOOM) {
+        loadTownLabels(map, controller.signal).then(setTownLabels, () => {});
+      }
+    }
+
+    map.on('moveend', loadDetails);
+    return () => {
+      controller.abort();
+      map.off('moveend', loadDetails);
+    };
+  }, [map]);
+
+  useEffect(() => {
     function redrawCanvas(): void {
-      const atlas = detailedAtlas && needsDetail() ? detailedAtlas : getCoarseAtlas();
-      if (canvasRef.current)
-        drawBaseMap(canvasRef.current, map, atlas, getMapColors(isDark), insetTop);
+      if (!canvasRef.current) return;
+      const atlas = detailedAtlas && needsDetailedAtlas(map) ? detailedAtlas : getCoarseAtlas();
+      drawBaseMap(canvasRef.current, map, {
+        atlas,
+        townLabels,
+        colors: getMapColors(isDark),
+        insetTop,
+      });
     }
 
-    function loadDetailIfNeeded(): void {
-      if (needsDetail()) void loadDetailedAtlas().then(setDetailedAtlas);
-    }
-
-    const handlers = { move: redrawCanvas, resize: redrawCanvas, moveend: loadDetailIfNeeded };
     redrawCanvas();
-    map.on(handlers);
-    return () => void map.off(handlers);
-  }, [map, detailedAtlas, isDark, insetTop]);
+    map.on('move resize', redrawCanvas);
+    return () => void map.off('move resize', redrawCanvas);
+  }, [map, detailedAtlas, townLabels, isDark, insetTop]);
 
   return <canvas ref={canvasRef} aria-hidden style={{ zIndex: -1 }} />;
 }

@@ -5,11 +5,11 @@ import { fontFamilies } from '@/theme/tokens';
 
 import type { Atlas } from './atlas';
 import { drawGraticule } from './drawGraticule';
+import { drawTownLabels, MIN_TOWN_LABEL_ZOOM, type TownLabel } from './townLabels';
 
 /** From here on the atlas's coastlines are off by more than the view is wide. */
 export const MIN_STREET_ZOOM = 11;
-const MIN_GRATICULE_ZOOM = 8;
-const MIN_LABEL_ZOOM = 3;
+const MIN_COUNTRY_LABEL_ZOOM = 3;
 const WORLD_SIZE = 256;
 const ANTARCTIC_FADE_START = 208;
 
@@ -62,13 +62,18 @@ function drawCountryLabels(
   }
 }
 
+interface BaseMapContent {
+  atlas: Atlas;
+  townLabels: TownLabel[];
+  colors: MapColors;
+  insetTop: number;
+}
+
 /** Draws what `map` shows onto `canvas`, which covers the map's container. */
 export function drawBaseMap(
   canvas: HTMLCanvasElement,
   map: LeafletMap,
-  atlas: Atlas,
-  colors: MapColors,
-  insetTop: number,
+  { atlas, townLabels, colors, insetTop }: BaseMapContent,
 ): void {
   const size = map.getSize();
   const zoom = map.getZoom();
@@ -91,10 +96,11 @@ export function drawBaseMap(
       return new Bounds(origin, origin.add(size.divideBy(scale)));
     });
     views.forEach((view) => drawCountries(context, atlas, view, scale, colors));
-    if (zoom >= MIN_LABEL_ZOOM) {
+    if (zoom >= MIN_COUNTRY_LABEL_ZOOM && zoom < MIN_TOWN_LABEL_ZOOM) {
       context.fillStyle = `${colors.label}99`;
       views.forEach((view) => drawCountryLabels(context, atlas, view, scale));
     }
   }
-  if (zoom >= MIN_GRATICULE_ZOOM) drawGraticule(context, map, colors, insetTop);
+  if (zoom >= MIN_STREET_ZOOM) drawGraticule(context, map, colors, insetTop);
+  if (zoom >= MIN_TOWN_LABEL_ZOOM) drawTownLabels(context, map, townLabels, colors);
 }

@@ -3,7 +3,7 @@ import type { Map as LeafletMap } from 'leaflet';
 import { wrapLongitude } from '@/lib/geo/bounds';
 import type { MapColors } from '@/theme/mapColors';
 
-const STEPS_IN_DEGREES = [0.0002, 0.0005, 0.001, 0.002, 0.005, 0.01, 0.02, 0.05, 0.1, 0.2, 0.5, 1];
+const STEPS_IN_DEGREES = [0.0002, 0.0005, 0.001, 0.002, 0.005, 0.01, 0.02, 0.05, 0.1];
 const MIN_LINE_SPACING = 80;
 const LABEL_OFFSET = 5;
 
@@ -27,7 +27,7 @@ export function drawGraticule(
   const bounds = map.getBounds();
   const size = map.getSize();
   const minStep = ((bounds.getEast() - bounds.getWest()) / size.x) * MIN_LINE_SPACING;
-  const step = STEPS_IN_DEGREES.find((candidate) => candidate >= minStep) ?? 1;
+  const step = STEPS_IN_DEGREES.find((candidate) => candidate >= minStep) ?? minStep;
   const drawLine = (x: number, y: number, width: number, height: number) => {
     context.fillStyle = colors.boundary;
     context.globalAlpha = 0.6;
