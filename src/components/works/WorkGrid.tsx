@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -24,7 +24,10 @@ interface WorkGridProps {
 
 /** A paged masonry grid of works. One author's works form three columns of thumbnails instead. */
 export function WorkGrid({ q, types, spotId, authorId, ...listProps }: WorkGridProps) {
-  const query = useInfiniteQuery(workListQuery({ q, type: types, spotId, authorId }));
+  const query = useInfiniteQuery({
+    ...workListQuery({ q, type: types, spotId, authorId }),
+    placeholderData: keepPreviousData,
+  });
   if (!authorId) return <WorkMasonry query={query} {...listProps} />;
   return (
     <PagedList

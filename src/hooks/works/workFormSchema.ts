@@ -20,7 +20,7 @@ const MAX_EQUIPMENT_NAME_LENGTH = 100;
 export const PARAMETER_EXAMPLES = {
   camera: 'Fujifilm X-T5',
   lens: 'XF 23mm F1.4',
-  focalMm: '35 mm',
+  focalMm: '35',
   aperture: 'f/2.8',
   shutter: '1/250',
   iso: '200',

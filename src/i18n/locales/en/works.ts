@@ -17,7 +17,7 @@ export const works = {
     spot: 'Spot',
     camera: 'Camera',
     lens: 'Lens',
-    focalMm: 'Focal length',
+    focalMm: 'Focal length (mm)',
     focalMmShort: 'Focal',
     aperture: 'Aperture',
     shutter: 'Shutter',

@@ -20,7 +20,7 @@ export const works: Translated<typeof english> = {
     spot: 'Lugar',
     camera: 'Cámara',
     lens: 'Objetivo',
-    focalMm: 'Distancia focal',
+    focalMm: 'Focal (mm)',
     focalMmShort: 'Focal',
     aperture: 'Apertura',
     shutter: 'Velocidad',

@@ -19,7 +19,7 @@ export const works: Translated<typeof english> = {
     spot: 'スポット',
     camera: 'カメラ',
     lens: 'レンズ',
-    focalMm: '焦点距離',
+    focalMm: '焦点距離（mm）',
     focalMmShort: '焦点距離',
     aperture: '絞り',
     shutter: 'シャッター',

@@ -19,7 +19,7 @@ export const works: Translated<typeof english> = {
     spot: '机位',
     camera: '相机',
     lens: '镜头',
-    focalMm: '焦距',
+    focalMm: '焦距（mm）',
     focalMmShort: '焦距',
     aperture: '光圈',
     shutter: '快门',
