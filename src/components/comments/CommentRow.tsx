@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,9 +17,11 @@ interface CommentRowProps {
   comment: Comment;
   /** Omit for a comment that takes no reply. */
   onReply?: (comment: Comment) => void;
+  /** A further action, shown after Reply. */
+  children?: ReactNode;
 }
 
-export function CommentRow({ comment, onReply }: CommentRowProps) {
+export function CommentRow({ comment, onReply, children }: CommentRowProps) {
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
   const navigation = useNavigation();
@@ -27,7 +30,7 @@ export function CommentRow({ comment, onReply }: CommentRowProps) {
   const isHidden = comment.status === 'hidden';
 
   return (
-    <View className="flex-row gap-1">
+    <View className="flex-row gap-1.5 pt-1">
       <Touchable
         role="link"
         aria-label={name}
@@ -48,7 +51,7 @@ export function CommentRow({ comment, onReply }: CommentRowProps) {
         <Text selectable color={isHidden ? 'textMuted' : 'text'}>
           {comment.body}
         </Text>
-        <View className="-mt-1 min-h-11 flex-row items-center">
+        <View className="-mt-1 min-h-11 flex-row flex-wrap items-center gap-x-3">
           {isHidden && (
             <View>
               <Badge label={t('common.hidden')} icon={EyeOff} variant="danger" />
@@ -65,11 +68,14 @@ export function CommentRow({ comment, onReply }: CommentRowProps) {
               </Text>
             </Touchable>
           )}
-          <MenuButton
-            title={t('social.comments.menuTitle', { name })}
-            actions={actions}
-            variant="plain"
-          />
+          {children}
+          <View className="-mr-2 ml-auto">
+            <MenuButton
+              title={t('social.comments.menuTitle', { name })}
+              actions={actions}
+              variant="plain"
+            />
+          </View>
         </View>
       </View>
     </View>

@@ -57,23 +57,20 @@ export function CommentThread({
   onReply,
 }: CommentThreadProps) {
   const { t } = useTranslation();
+  const { id, replyCount } = comment;
+  const toggleLabel = isExpanded
+    ? t('social.comments.hideReplies')
+    : t('social.comments.showReplies', { count: replyCount });
   return (
     <View>
-      <CommentRow comment={comment} onReply={onReply} />
-      {comment.replyCount > 0 && (
-        <View className="pb-1 pl-12">
-          {isExpanded && <ReplyList comment={comment} onReply={onReply} />}
-          <View className="flex-row items-center gap-2">
-            <View className="h-px w-6 bg-inputBorder" />
-            <TextButton
-              label={
-                isExpanded
-                  ? t('social.comments.hideReplies')
-                  : t('social.comments.showReplies', { count: comment.replyCount })
-              }
-              onPress={() => onExpandedChange(comment.id, !isExpanded)}
-            />
-          </View>
+      <CommentRow comment={comment} onReply={onReply}>
+        {replyCount > 0 && (
+          <TextButton label={toggleLabel} onPress={() => onExpandedChange(id, !isExpanded)} />
+        )}
+      </CommentRow>
+      {isExpanded && replyCount > 0 && (
+        <View className="pl-[50px]">
+          <ReplyList comment={comment} onReply={onReply} />
         </View>
       )}
     </View>
