@@ -7,7 +7,7 @@ import { createPersistOptions } from './deviceStorage';
 
 export type UploadStatus =
   | { state: 'uploading'; progress: number }
-  | { state: 'uploaded' }
+  | { state: 'uploaded'; media: MediaDetail }
   | { state: 'failed'; error: unknown };
 
 interface DraftFileRecord {

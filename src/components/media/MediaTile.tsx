@@ -1,3 +1,4 @@
+import { selectionAsync } from 'expo-haptics';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -18,6 +19,8 @@ import type { DraftMedia } from '@/lib/media/draftMedia';
 import { UploadOverlay } from './UploadOverlay';
 import { VideoDurationBadge } from './VideoDurationBadge';
 import { VideoThumbnail } from './VideoThumbnail';
+
+const LONG_PRESS_DELAY_MS = 250;
 
 interface MediaTileProps {
   item: DraftMedia;
@@ -53,10 +56,20 @@ export function MediaTile({ item, index, itemCount, onMove, onRemove }: MediaTil
 
   return (
     <View className="flex-1 overflow-hidden rounded-thumbnail bg-surfaceRaised">
-      <Touchable aria-label={name} className="flex-1" onPress={() => setIsMenuOpen(true)}>
-        {uri && (item.kind === 'image' ? <Photo uri={uri} /> : <VideoThumbnail uri={uri} />)}
+      <Touchable
+        aria-label={name}
+        className="flex-1"
+        onPress={() => setIsMenuOpen(true)}
+        // Announces the drag that a long press starts, and keeps it from opening the menu.
+        onLongPress={() => void selectionAsync()}
+        delayLongPress={LONG_PRESS_DELAY_MS}
+      >
+        <View className="pointer-events-none flex-1" aria-hidden>
+          {uri && (item.kind === 'image' ? <Photo uri={uri} /> : <VideoThumbnail uri={uri} />)}
+          {status.state === 'uploaded' && <Photo uri={status.media.thumbnailUrl} />}
+        </View>
         {item.kind === 'video' && (
-          <View className="absolute left-1.5 top-2">
+          <View className="absolute left-1.5 top-1.5">
             <VideoDurationBadge durationSec={item.durationSec} />
           </View>
         )}

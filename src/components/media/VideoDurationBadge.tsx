@@ -1,10 +1,8 @@
-import Video from 'lucide-react-native/icons/video';
-
 import { Badge } from '@/components/ui/Badge';
 
 export function VideoDurationBadge({ durationSec }: { durationSec: number | null }) {
   if (durationSec === null) return null;
   const seconds = Math.round(durationSec);
   const label = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-  return <Badge variant="photo" icon={Video} label={label} />;
+  return <Badge variant="photo" label={label} />;
 }

@@ -1,19 +1,16 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { View } from 'react-native';
 
 /** The first frame of a local video, filling its parent. */
 export function VideoThumbnail({ uri }: { uri: string }) {
   const player = useVideoPlayer(uri);
   return (
-    <View className="pointer-events-none absolute inset-0" aria-hidden>
-      <VideoView
-        player={player}
-        nativeControls={false}
-        contentFit="cover"
-        // Android's default surface ignores the parent's rounded corners.
-        surfaceType="textureView"
-        style={{ width: '100%', height: '100%' }}
-      />
-    </View>
+    <VideoView
+      player={player}
+      nativeControls={false}
+      contentFit="cover"
+      // Android's default surface ignores the parent's rounded corners.
+      surfaceType="textureView"
+      style={{ width: '100%', height: '100%' }}
+    />
   );
 }

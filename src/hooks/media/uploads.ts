@@ -53,7 +53,7 @@ async function runUpload(
       getDraftFileRecord(fileName)?.uploadedMedia ??
       (await retryWithBackoff(() => enqueueUpload(sendFile)));
     setUploadedMedia(fileName, media);
-    setUploadStatus(fileName, { state: 'uploaded' });
+    setUploadStatus(fileName, { state: 'uploaded', media });
     return media;
   } catch (error) {
     setUploadStatus(fileName, { state: 'failed', error });
