@@ -2,7 +2,6 @@
 
 import asyncio
 import os
-import re
 import signal
 from asyncio.subprocess import DEVNULL, PIPE
 from collections import defaultdict
@@ -10,6 +9,7 @@ from collections.abc import Sequence
 from contextlib import suppress
 
 from standpoint.core.errors import UnavailableError
+from standpoint.translation.apertium_cleanup import clean_translation
 from standpoint.translation.apertium_modes import ModeChains, plan_mode_chains
 from standpoint.translation.provider import FailureCode, LanguagePairs, create_timeout_error
 
@@ -19,19 +19,6 @@ TIMEOUT_SECONDS = 20
 MAX_CONCURRENT_RUNS = 4
 # A blank line ends a sentence, so no rule moves a word from one line into the next.
 LINE_SEPARATOR = "\n\n"
-# Apertium puts these before a word that it could not analyse, transfer or generate.
-MARKERS = "#@*"
-
-
-def clean_translation(translation: str, source_line: str) -> str:
-    """Remove the markers and the spaces that Apertium leaves where it drops a word."""
-    for marker in MARKERS:
-        if marker not in source_line:
-            translation = translation.replace(marker, "")
-    translation = re.sub(r" +", " ", translation)
-    translation = re.sub(r" (?=[.,](?: |$))", "", translation).strip()
-    # A lone word with no counterpart ("will") vanishes. It stays, as an unknown word does.
-    return translation or source_line
 
 
 class ApertiumProvider:
