@@ -4,7 +4,7 @@ import OtpTextInput from 'react-native-otp-textinput';
 
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { COMPACT_FONT_SCALE } from '@/components/ui/Text';
-import { CODE_LENGTH } from '@/hooks/accounts/accountSchemas';
+import { CODE_LENGTH, mergeCodeText } from '@/lib/accounts/oneTimeCode';
 import { useTheme } from '@/theme/theme';
 import { fontFamilies, radii } from '@/theme/tokens';
 
@@ -27,6 +27,8 @@ const styles = StyleSheet.create({
     padding: 0,
     borderWidth: 1,
     borderBottomWidth: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     borderRadius: radii.thumbnail,
     fontFamily: fontFamilies['inter-semibold'],
     fontWeight: 'normal',
@@ -42,6 +44,10 @@ export function CodeField({ label, value, hint, error, autoFocus, onChange }: Co
   const cellsRef = useRef<OtpTextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
+  const inactiveColor = error ? colors.danger : colors.inputBorder;
+  const borderColors = Array.from({ length: CODE_LENGTH }, (_, index) =>
+    isFocused && index === activeIndex ? colors.accentText : inactiveColor,
+  );
 
   useEffect(() => cellsRef.current?.setValue(value), [value]);
 
@@ -49,10 +55,9 @@ export function CodeField({ label, value, hint, error, autoFocus, onChange }: Co
     cellsRef.current?.inputs[activeIndex]?.focus();
   }
 
-  function enterText(text: string): void {
-    const digits = text.normalize('NFKC').replace(/\D/g, '');
-    if (digits.length >= CODE_LENGTH) onChange(digits.slice(-CODE_LENGTH));
-    else if (digits && value.length < CODE_LENGTH) onChange((value + digits).slice(0, CODE_LENGTH));
+  function enterText(cellText: string): void {
+    const code = mergeCodeText(value, cellText);
+    if (code !== value) onChange(code);
   }
 
   return (
@@ -72,8 +77,8 @@ export function CodeField({ label, value, hint, error, autoFocus, onChange }: Co
           styles.cell,
           { color: colors.text, backgroundColor: colors.surface },
         ])}
-        tintColor={isFocused ? colors.accentText : colors.inputBorder}
-        offTintColor={error ? colors.danger : colors.inputBorder}
+        tintColor={borderColors}
+        offTintColor={borderColors}
         onChangeText={enterText}
         onKeyPress={({ nativeEvent }) => {
           if (nativeEvent.key === 'Backspace') onChange(value.slice(0, -1));

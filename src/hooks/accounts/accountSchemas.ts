@@ -4,7 +4,6 @@ import { translateErrorCode } from '@/i18n/errorMessages';
 import { i18n } from '@/i18n/i18n';
 import { createTextSchema } from '@/i18n/validation';
 
-export const CODE_LENGTH = 6;
 export const MAX_DISPLAY_NAME_LENGTH = 30;
 export const MAX_BIO_LENGTH = 200;
 export const MIN_PASSWORD_LENGTH = 8;

@@ -3,10 +3,9 @@ import { useState } from 'react';
 
 import { ApiError } from '@/api/ApiError';
 import { describeError } from '@/i18n/errorMessages';
+import { CODE_LENGTH } from '@/lib/accounts/oneTimeCode';
 
-import { CODE_LENGTH } from './accountSchemas';
-
-export interface CodeEntryOptions<Name extends string> {
+interface CodeEntryOptions<Name extends string> {
   /** One empty string for each code field of the request. */
   emptyCodes: Record<Name, string>;
   onSubmit: (codes: Record<Name, string>) => Promise<void>;

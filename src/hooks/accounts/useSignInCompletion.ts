@@ -23,9 +23,10 @@ export function useSignInCompletion() {
   );
 
   async function startSession({ token, user }: Schemas['SignInResult']): Promise<void> {
-    const { expiredAccount } = useAccountStore.getState();
+    const { account, expiredAccount } = useAccountStore.getState();
+    const previousAccount = account ?? expiredAccount;
     useAccountStore.setState({ token, account: user, expiredAccount: null });
-    if (expiredAccount && expiredAccount.id !== user.id) {
+    if (previousAccount && previousAccount.id !== user.id) {
       hasUserChangedRef.current = true;
       // The screens under this one can hold the previous user's drafts and messages.
       navigation.dispatch(({ routes, ...state }) => {

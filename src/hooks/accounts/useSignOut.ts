@@ -7,6 +7,7 @@ import { deleteUnreferencedDraftFiles } from '@/hooks/media/draftFiles';
 import { useServices } from '@/services/services';
 import { useAccountStore } from '@/stores/accountStore';
 import { useDraftStore } from '@/stores/draftStore';
+import { clearOutbox } from '@/stores/outboxStore';
 
 export function useSignOut() {
   const navigation = useNavigation();
@@ -22,6 +23,7 @@ export function useSignOut() {
     useDraftStore.setState(({ draftsByUser }) => ({
       draftsByUser: { ...draftsByUser, [account.id]: undefined },
     }));
+    clearOutbox(account.id);
     void queryCache.resetQueries();
     void deleteUnreferencedDraftFiles(media, 0);
     // The cache holds the images of private messages.

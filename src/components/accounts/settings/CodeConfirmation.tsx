@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/forms/FormScreen';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useCodeEntry } from '@/hooks/accounts/useCodeEntry';
 
 import { CodeField } from '../CodeField';
@@ -50,6 +51,7 @@ export function CodeConfirmation<Name extends string>({
         </>
       }
     >
+      <Text color="textMuted">{t('accounts.code.confirmIntro')}</Text>
       {fields.map(({ name, label, email }, index) => (
         <CodeField
           key={name}

@@ -28,7 +28,7 @@ interface SignInLayoutProps {
 
 export function SignInLayout({ onClose, children }: SignInLayoutProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const artworkHeight = Math.max(height - FORM_HEIGHT, MIN_ARTWORK_HEIGHT + insets.top);
@@ -45,10 +45,15 @@ export function SignInLayout({ onClose, children }: SignInLayoutProps) {
           <View className="absolute inset-0 bottom-px">
             <SignInArtwork />
           </View>
-          <LinearGradient
-            colors={[`${colors.background}00`, colors.background]}
-            style={{ height: FADE_HEIGHT }}
-          />
+          {/* The artwork's foreground is dark, and would fade to a light page through grey. */}
+          {isDark ? (
+            <LinearGradient
+              colors={[`${colors.background}00`, colors.background]}
+              style={{ height: FADE_HEIGHT }}
+            />
+          ) : (
+            <View className="h-7 rounded-t-sheet bg-background" />
+          )}
         </View>
         <View className="gap-3 px-6" style={{ paddingBottom: insets.bottom + GUTTER }}>
           <View className="flex-row items-center gap-2">

@@ -18,7 +18,7 @@ export const accounts = {
     continue: 'Continue',
   },
   reasons: {
-    account: 'Sign in or create an account.',
+    account: 'Sign in to save spots and share your photos.',
     expired: 'Your session has ended. Sign in again to carry on.',
     like: 'Sign in to like this photo.',
     save: 'Sign in to save this for later.',
@@ -36,6 +36,7 @@ export const accounts = {
     sentTo: 'Sent to {{email}}',
     intro: 'Enter the code we sent to {{email}}. It works for 10 minutes.',
     send: 'Send code',
+    confirmIntro: 'Check your email to confirm that it’s you. A code works for 10 minutes.',
     sendBoth: 'Send codes',
     resend: 'Send a new code',
     resendIn: 'Send a new code in {{seconds}} s',
@@ -49,7 +50,7 @@ export const accounts = {
     moderator: 'Moderator',
     edit: 'Edit profile',
     message: 'Message',
-    signedOutTitle: 'Keep your places in one place',
+    signedOutTitle: 'Your spots, all in one place',
     signedOutMessage: 'Sign in to save spots, publish your photos and message other photographers.',
     empty: {
       spots: 'No spots yet',

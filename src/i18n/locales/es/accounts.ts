@@ -21,7 +21,7 @@ export const accounts: Translated<typeof english> = {
     continue: 'Continuar',
   },
   reasons: {
-    account: 'Inicia sesión o crea una cuenta.',
+    account: 'Inicia sesión para guardar lugares y compartir tus fotos.',
     expired: 'Tu sesión ha terminado. Vuelve a iniciarla para seguir.',
     like: 'Inicia sesión para dar me gusta a esta foto.',
     save: 'Inicia sesión para guardarlo.',
@@ -39,6 +39,7 @@ export const accounts: Translated<typeof english> = {
     sentTo: 'Enviado a {{email}}',
     intro: 'Introduce el código que hemos enviado a {{email}}. Caduca en 10 minutos.',
     send: 'Enviar código',
+    confirmIntro: 'Revisa tu correo para confirmar que eres tú. Cada código caduca en 10 minutos.',
     sendBoth: 'Enviar códigos',
     resend: 'Enviar otro código',
     resendIn: 'Enviar otro código en {{seconds}} s',

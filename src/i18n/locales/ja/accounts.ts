@@ -21,7 +21,7 @@ export const accounts: Translated<typeof english> = {
     continue: '続ける',
   },
   reasons: {
-    account: 'ログイン、または新規登録します。',
+    account: 'ログインすると、スポットの保存や写真の投稿ができます。',
     expired: 'セッションが終了しました。もう一度ログインしてください。',
     like: 'いいねするにはログインしてください。',
     save: '保存するにはログインしてください。',
@@ -39,6 +39,7 @@ export const accounts: Translated<typeof english> = {
     sentTo: '{{email}} に送信しました',
     intro: '{{email}} に送信したコードを入力してください。有効期限は10分です。',
     send: 'コードを送信',
+    confirmIntro: '本人確認のため、メールをご確認ください。コードの有効期限は10分です。',
     sendBoth: 'コードを送信',
     resend: 'コードを再送信',
     resendIn: '{{seconds}}秒後に再送信できます',

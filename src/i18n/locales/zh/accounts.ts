@@ -21,7 +21,7 @@ export const accounts: Translated<typeof english> = {
     continue: '继续',
   },
   reasons: {
-    account: '登录或创建账号。',
+    account: '登录后即可收藏机位、分享照片。',
     expired: '登录已失效，请重新登录。',
     like: '登录后即可点赞。',
     save: '登录后即可收藏。',
@@ -39,6 +39,7 @@ export const accounts: Translated<typeof english> = {
     sentTo: '已发送至 {{email}}',
     intro: '请输入发送至 {{email}} 的验证码，10 分钟内有效。',
     send: '发送验证码',
+    confirmIntro: '请查收邮件以确认是你本人。验证码 10 分钟内有效。',
     sendBoth: '发送验证码',
     resend: '重新发送验证码',
     resendIn: '{{seconds}} 秒后可重新发送',
