@@ -10,6 +10,7 @@ import { drawTownLabels, MIN_TOWN_LABEL_ZOOM, type TownLabel } from './townLabel
 /** From here on the atlas's coastlines are off by more than the view is wide. */
 export const MIN_STREET_ZOOM = 11;
 const MIN_COUNTRY_LABEL_ZOOM = 3;
+const SPARSE_TOWN_COUNT = 5;
 const WORLD_SIZE = 256;
 const ANTARCTIC_FADE_START = 208;
 
@@ -101,6 +102,7 @@ export function drawBaseMap(
       views.forEach((view) => drawCountryLabels(context, atlas, view, scale));
     }
   }
-  if (zoom >= MIN_STREET_ZOOM) drawGraticule(context, map, colors, insetTop);
+  const isSparse = zoom >= MIN_TOWN_LABEL_ZOOM && townLabels.length < SPARSE_TOWN_COUNT;
+  if (zoom >= MIN_STREET_ZOOM || isSparse) drawGraticule(context, map, colors, insetTop);
   if (zoom >= MIN_TOWN_LABEL_ZOOM) drawTownLabels(context, map, townLabels, colors);
 }

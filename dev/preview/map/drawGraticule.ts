@@ -3,7 +3,9 @@ import type { Map as LeafletMap } from 'leaflet';
 import { wrapLongitude } from '@/lib/geo/bounds';
 import type { MapColors } from '@/theme/mapColors';
 
-const STEPS_IN_DEGREES = [0.0002, 0.0005, 0.001, 0.002, 0.005, 0.01, 0.02, 0.05, 0.1];
+const STEPS_IN_DEGREES = [
+  0.0002, 0.0005, 0.001, 0.002, 0.005, 0.01, 0.02, 0.05, 0.1, 0.2, 0.5, 1, 2, 5,
+];
 const MIN_LINE_SPACING = 80;
 const LABEL_OFFSET = 5;
 
@@ -17,7 +19,7 @@ function formatDegrees(degrees: number, positiveLetter: string, negativeLetter: 
   return `${Number(Math.abs(degrees).toFixed(4))}° ${degrees < 0 ? negativeLetter : positiveLetter}`;
 }
 
-/** Draws labelled parallels and meridians, which stand in for streets at high zoom levels. */
+/** Draws labelled parallels and meridians, which give scale where the map has no other detail. */
 export function drawGraticule(
   context: CanvasRenderingContext2D,
   map: LeafletMap,

@@ -25,7 +25,7 @@ interface MarkerLayerProps {
   onPressCluster: (cluster: Cluster<Marker>) => void;
 }
 
-/** The Map's markers, clustered for its zoom level. Each key holds all that a marker's look depends on. */
+/** The Map's markers, clustered for its zoom level. A key changes whenever its marker's look does. */
 export function MarkerLayer({
   markers,
   isTruncated,

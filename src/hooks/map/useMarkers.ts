@@ -10,7 +10,7 @@ import { convertFilterToQuery, useFilterStore } from '@/stores/filterStore';
 const PAN_DEBOUNCE_MS = 250;
 const NO_MARKERS: Schemas['MarkerList'] = { items: [], isTruncated: false };
 
-/** Markers load beyond the visible bounds, so that they lie under the controls and survive a short pan. */
+/** Markers load beyond the visible bounds, to cover the area under the controls and a short pan. */
 export const OVERSCAN_FACTOR = 1.5;
 
 /** Loads the markers around `visibleBounds`. The last result stays until the next one arrives. */

@@ -48,6 +48,7 @@ export function usePinPicker() {
     text,
     setText,
     camera,
+    placePin,
     placePinAtTap,
     placePinExactly: (position: Position) => placePinAndShow(position, EXACT_RADIUS_METERS),
     placePinAtPlace: (position: Position) => placePinAndShow(position, PLACE_RADIUS_METERS),

@@ -22,7 +22,7 @@ const MAP_INSETS = { top: 58, bottom: 0 };
 export function PinPickerScreen({ navigation }: ScreenProps<'PinPicker'>) {
   const { t } = useTranslation();
   const { map } = useServices();
-  const { pin, text, setText, camera, placePinAtTap, placePinExactly, placePinAtPlace } =
+  const { pin, text, setText, camera, placePin, placePinAtTap, placePinExactly, placePinAtPlace } =
     usePinPicker();
   const { devicePosition, isLocating, locateDevice } = useLocateAction(placePinExactly);
 
@@ -48,17 +48,19 @@ export function PinPickerScreen({ navigation }: ScreenProps<'PinPicker'>) {
           onBoundsChange={camera.setVisibleBounds}
           onPress={placePinAtTap}
         >
-          {pin && <PinMarker position={pin} />}
+          {pin && <PinMarker position={pin} onDragEnd={placePin} />}
         </map.Surface>
-        <Button
-          label={t('map.pin.useMyPosition')}
-          icon={LocateFixed}
-          variant="secondary"
-          isCompact
-          isLoading={isLocating}
-          className="absolute bottom-3 right-4 border border-border"
-          onPress={locateDevice}
-        />
+        {text === '' && (
+          <Button
+            label={t('map.pin.useMyPosition')}
+            icon={LocateFixed}
+            variant="secondary"
+            isCompact
+            isLoading={isLocating}
+            className="absolute bottom-3 right-4 border border-border"
+            onPress={locateDevice}
+          />
+        )}
         <View className="absolute inset-x-4 top-3 max-h-[92%] gap-2">
           <SearchField
             value={text}

@@ -14,6 +14,7 @@ export function NativeMapMarker({
   isRaised,
   hasChangingContent = false,
   onPress,
+  onDragEnd,
   children,
 }: MapMarkerProps) {
   const [isDrawn, setIsDrawn] = useState(false);
@@ -32,7 +33,11 @@ export function NativeMapMarker({
       // While it tracks, Android renders the marker to a new bitmap many times a second.
       tracksViewChanges={hasChangingContent || !isDrawn}
       stopPropagation
+      draggable={onDragEnd !== undefined}
       onPress={onPress}
+      onDragEnd={({ nativeEvent: { coordinate } }) =>
+        onDragEnd?.({ lat: coordinate.latitude, lng: coordinate.longitude })
+      }
     >
       <View
         collapsable={false}

@@ -28,6 +28,8 @@ export interface MapMarkerProps {
   /** Without this, the phone draws `children` once; change the `key` to draw them again. */
   hasChangingContent?: boolean;
   onPress?: () => void;
+  /** Makes the marker draggable. */
+  onDragEnd?: (position: Position) => void;
   children: ReactNode;
 }
 

@@ -37,7 +37,7 @@ export const map = {
     useMyPosition: 'Use my position',
     emptyTitle: 'No pin yet',
     emptyHint: 'Tap the map, search for a place or type coordinates.',
-    moveHint: 'Tap the map to move the pin.',
+    moveHint: 'Tap the map or drag the pin to adjust it.',
     confirm: 'Use this location',
   },
 };

@@ -40,7 +40,7 @@ export const map: Translated<typeof english> = {
     useMyPosition: 'Usar mi posición',
     emptyTitle: 'Aún no hay marcador',
     emptyHint: 'Toca el mapa, busca una localidad o escribe unas coordenadas.',
-    moveHint: 'Toca el mapa para mover el marcador.',
+    moveHint: 'Toca el mapa o arrastra el marcador para ajustarlo.',
     confirm: 'Usar esta ubicación',
   },
 };

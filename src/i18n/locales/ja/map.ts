@@ -40,7 +40,7 @@ export const map: Translated<typeof english> = {
     useMyPosition: '現在地を使う',
     emptyTitle: 'ピンはまだありません',
     emptyHint: '地図をタップするか、地名や座標を入力してください。',
-    moveHint: '地図をタップするとピンを移動できます。',
+    moveHint: '地図をタップするか、ピンをドラッグして調整できます。',
     confirm: 'この場所にする',
   },
 };

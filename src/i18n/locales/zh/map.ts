@@ -39,7 +39,7 @@ export const map: Translated<typeof english> = {
     useMyPosition: '使用我的位置',
     emptyTitle: '尚未放置图钉',
     emptyHint: '点按地图、搜索地名或输入坐标。',
-    moveHint: '点按地图可移动图钉。',
+    moveHint: '点按地图或拖动图钉可调整位置。',
     confirm: '使用此位置',
   },
 };
