@@ -7,7 +7,7 @@ import { postMessage, postThreadRead } from './messages';
 import type { Schemas } from './types';
 
 const ACK_TIMEOUT_MS = 10_000;
-const REFUSED_RECONNECT_DELAY_MS = 5_000;
+const RECONNECT_DELAY_MS = 5_000;
 
 type Message = Schemas['MessageDetail'];
 type Acknowledgement<Data> = { data: Data } | { error: Schemas['ErrorBody'] };
@@ -49,10 +49,10 @@ export function openMessageSocket(token: string, listeners: SocketListeners): ()
   const socket = io(API_URL, { transports: ['websocket'], auth: { token }, forceNew: true });
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
-  // socket.io-client does not reconnect after the server has refused or closed the connection.
+  // socket.io-client does not reconnect after a refusal, or after either side's `disconnect`.
   function reconnectIfInactive(): void {
     if (socket.active) return;
-    reconnectTimer = setTimeout(() => socket.connect(), REFUSED_RECONNECT_DELAY_MS);
+    reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
   }
 
   socket.on('connect', listeners.onConnect);
@@ -77,7 +77,11 @@ async function emitEvent<Data>(socket: Socket, eventName: string, payload: objec
   const ack: Acknowledgement<Data> = await socket
     .timeout(ACK_TIMEOUT_MS)
     .emitWithAck(eventName, payload)
-    .catch((error: Error) => ({ error: { code: NETWORK_ERROR_CODE, message: error.message } }));
+    .catch((error: Error) => {
+      // A timeout reveals a dead connection long before its heartbeat does.
+      if (socket.connected) socket.disconnect();
+      throw new ApiError(null, { code: NETWORK_ERROR_CODE, message: error.message });
+    });
   if ('error' in ack) throw new ApiError(null, ack.error);
   return ack.data;
 }

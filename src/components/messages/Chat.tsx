@@ -1,5 +1,6 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -47,7 +48,9 @@ export function Chat({ threadId, accountId }: { threadId: string; accountId: str
             keyboardVerticalOffset={-insets.bottom}
             style={{ flex: 1 }}
           >
-            <MessageList thread={thread} />
+            <View className="flex-1 border-t border-border">
+              <MessageList thread={thread} />
+            </View>
             <BottomBar>
               {thread.canSend ? (
                 <Composer threadId={threadId} senderId={accountId} />

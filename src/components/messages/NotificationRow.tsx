@@ -54,7 +54,7 @@ export function NotificationRow({ notification }: { notification: Schemas['Notif
       {actor ? (
         <View className="self-start">
           <Avatar user={actor} size={AVATAR_SIZE} />
-          <View className="absolute -bottom-1.5 -right-1.5 h-6 w-6 items-center justify-center rounded-full border-2 border-background bg-surfaceRaised">
+          <View className="absolute -bottom-2 -right-2 h-6 w-6 items-center justify-center rounded-full border-2 border-background bg-surfaceRaised">
             <Icon icon={ICONS[code]} size={12} color="accentText" />
           </View>
         </View>
@@ -66,8 +66,8 @@ export function NotificationRow({ notification }: { notification: Schemas['Notif
       <View className="ml-1 flex-1 gap-0.5">
         <Text variant={notification.read ? 'body' : 'bodyStrong'}>{headline}</Text>
         {detail !== '' && (
-          <Text variant="secondary" color="textMuted" numberOfLines={2}>
-            {detail}
+          <Text variant="secondary" color="textMuted" numberOfLines={commentExcerpt ? 2 : 1}>
+            {detail.replace(/\s+/g, ' ')}
           </Text>
         )}
         <View className="flex-row flex-wrap gap-x-2">

@@ -17,10 +17,10 @@ describe('buildChatRows', () => {
   });
 
   it.each([
-    ['the same sender follows within 5 minutes', 'ana', '2026-06-21T12:04', false],
-    ['the same sender follows after 5 minutes', 'ana', '2026-06-21T12:05', true],
-    ['another sender follows', 'ben', '2026-06-21T12:01', true],
-  ])('when %s, endsGroup is as expected', (_, senderId, sentAt, expectedEndsGroup) => {
+    ['continues a group within 5 minutes', 'ana', '2026-06-21T12:04', false],
+    ['ends a group after 5 minutes', 'ana', '2026-06-21T12:05', true],
+    ['ends a group when another sender follows', 'ben', '2026-06-21T12:01', true],
+  ])('%s', (_, senderId, sentAt, expectedEndsGroup) => {
     const messages = [
       { senderId, sentAt },
       { senderId: 'ana', sentAt: '2026-06-21T12:00' },
