@@ -42,8 +42,8 @@ export function setUploadStatus(fileName: string, status: UploadStatus): void {
   useUploadStatusStore.setState({ [fileName]: status });
 }
 
-export function useUploadStatus(fileName: string | undefined): UploadStatus {
-  return useUploadStatusStore((statuses) => (fileName && statuses[fileName]) || INITIAL_STATUS);
+export function useUploadStatus(fileName: string): UploadStatus {
+  return useUploadStatusStore((statuses) => statuses[fileName] ?? INITIAL_STATUS);
 }
 
 /** The error of the first failed upload among `fileNames`. */

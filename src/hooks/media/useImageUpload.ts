@@ -4,7 +4,6 @@ import type { MediaDetail, MediaPurpose } from '@/api/media';
 import type { DraftMedia } from '@/lib/media/draftMedia';
 import { useServices } from '@/services/services';
 import { showToast } from '@/stores/feedbackStore';
-import { useUploadStatus } from '@/stores/uploadStore';
 
 import { describeUploadError } from './describeUploadError';
 import { createDraftMedia, deleteDraftFile } from './draftFiles';
@@ -18,7 +17,6 @@ export function useImageUpload(purpose: MediaPurpose) {
   const pickFiles = usePickFiles();
   const [fileName, setFileName] = useState<string>();
   const previewUri = useDraftFileUri(fileName);
-  const status = useUploadStatus(fileName);
 
   async function pickImage(): Promise<DraftMedia | null> {
     const [file] = await pickFiles({ allowsVideo: false, selectionLimit: 1 });
@@ -46,6 +44,5 @@ export function useImageUpload(purpose: MediaPurpose) {
     pickAndUploadImage,
     isUploading: fileName !== undefined,
     previewUri,
-    progress: status.state === 'uploading' ? status.progress : 1,
   };
 }
