@@ -11,9 +11,8 @@ import { TextButton } from '@/components/ui/TextButton';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useShowOnMap } from '@/hooks/common/useShowOnMap';
 import { useSpotCountLabel } from '@/hooks/spots/useSpotCountLabel';
+import { WORLD_BOUNDS } from '@/lib/geo/bounds';
 import { EMPTY_FILTER, useFilterStore } from '@/stores/filterStore';
-
-const WHOLE_WORLD = { west: -179, south: -60, east: 179, north: 75 };
 
 interface SpotTypeHeaderProps {
   type: Schemas['SpotType'];
@@ -32,7 +31,7 @@ export function SpotTypeHeader({ type, countryCode, onSelectCountry }: SpotTypeH
   function showTypeOnMap(): void {
     useFilterStore.setState({ ...EMPTY_FILTER, types: [type], countryCode: countryCode ?? null });
     const country = countries.find((candidate) => candidate.countryCode === countryCode);
-    showOnMap({ kind: 'bounds', bounds: country?.bounds ?? WHOLE_WORLD });
+    showOnMap({ kind: 'bounds', bounds: country?.bounds ?? WORLD_BOUNDS });
   }
 
   return (

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type Ref } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +21,7 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   emptyState: ReactElement;
   /** The space between the screen's edges and the items. */
   sidePadding?: number;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A cursor-paged list with its loading, empty and error states, and pull to refresh. */

@@ -3,6 +3,7 @@ import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native
 
 import type { Schemas } from '@/api/types';
 import { CommentSection } from '@/components/comments/CommentSection';
+import { FirstPhotoPrompt } from '@/components/editing/FirstPhotoPrompt';
 import { SpotContribution } from '@/components/editing/SpotContribution';
 import { HiddenNotice } from '@/components/layout/HiddenNotice';
 import { OfflineNotice } from '@/components/layout/OfflineNotice';
@@ -37,6 +38,7 @@ export function SpotDetailView({ spot }: { spot: Schemas['SpotDetail'] }) {
         <OfflineNotice />
         <View className="gap-4 p-4 pb-8">
           <HiddenNotice status={spot.status} />
+          <FirstPhotoPrompt spot={spot} />
           <TranslationBar translation={translation} />
           <SpotInfo translation={translation} />
           <LightSection spot={spot} />

@@ -9,9 +9,9 @@ import Animated, {
 import type { Schemas } from '@/api/types';
 import { SpotCover } from '@/components/spots/SpotCover';
 import { SpotTypeBadge } from '@/components/spots/SpotTypeBadge';
+import { SpotSubtitle } from '@/components/translation/SpotSubtitle';
 import { PhotoScrim } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/common/useFormatters';
 import type { SpotTranslationState } from '@/hooks/translation/useSpotTranslation';
 import { scrimColors } from '@/theme/tokens';
 
@@ -26,7 +26,6 @@ interface SpotHeroProps {
 
 /** The photo header. It stretches when the screen is pulled down. */
 export function SpotHero({ spot, translation, scrollOffset }: SpotHeroProps) {
-  const { formatRegion } = useFormatters();
   const isMotionReduced = useReducedMotion();
   const { displayedSpot, textStyle } = translation;
   const stretchStyle = useAnimatedStyle(() => {
@@ -50,10 +49,7 @@ export function SpotHero({ spot, translation, scrollOffset }: SpotHeroProps) {
         <Text role="heading" selectable variant="title" color="onPhoto" style={textStyle}>
           {displayedSpot.name}
         </Text>
-        <Text selectable variant="secondary" color="onPhotoMuted">
-          {displayedSpot.name !== spot.name && `${spot.name} · `}
-          {formatRegion(spot)}
-        </Text>
+        <SpotSubtitle translation={translation} />
       </View>
     </View>
   );

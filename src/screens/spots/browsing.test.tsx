@@ -111,7 +111,9 @@ describe('Discover', () => {
 describe('Browse by type', () => {
   it('shows the count of each type', async () => {
     const { api } = createApi();
-    api.on('get', '/spot-types', () => ({ items: [{ type: 'railway', count: 9, cover: null }] }));
+    api.on('get', '/spot-types', () => ({
+      items: [{ type: 'railway' as const, count: 9, cover: null }],
+    }));
 
     await renderApp({ api, route: { name: 'BrowseTypes' } });
 

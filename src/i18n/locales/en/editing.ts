@@ -1,1 +1,60 @@
-export const editing = { errors: {} };
+export const editing = {
+  newSpot: 'New spot',
+  editSpot: 'Edit spot',
+  suggestEdit: 'Suggest edit',
+  suggestionNotice:
+    'Your changes apply at once. They appear in the edit history, and the author is told.',
+  published: 'Your spot is published.',
+  saved: 'Changes saved.',
+  placeholders: {
+    name: 'What photographers call it',
+    description: 'What you see from here, and why it works',
+    transport: 'Station, parking, the walk in',
+    gearAdvice: 'Focal lengths, filters, tripod rules',
+    bestTime: 'Season, hour, weather',
+    tips: 'Composition and settings',
+    notes: 'Fees, permits, safety, etiquette',
+  },
+  required: {
+    type: 'Choose a type.',
+    position: 'Place the pin where the photographer stands.',
+    countryCode: 'Choose a country.',
+  },
+  chooseCountry: 'Choose a country',
+  lookingUpRegion: 'Finding the region…',
+  manualRegion: 'We couldn’t fill this in from the pin. Enter the country and region yourself.',
+  directionHint: 'Optional. It tells others when the subject is front-lit or backlit.',
+  languageHint: 'Readers can translate it from this language.',
+  existingSpots_one:
+    'There is already a spot right by this pin. If it’s the same view, improve that one instead.',
+  existingSpots_other:
+    'There are already spots right by this pin. If one is the same view, improve it instead.',
+  conflictWithText: 'Someone just changed this to “{{text}}”. Save again to replace it with yours.',
+  deleteSpot: 'Delete spot',
+  deleteTitle: 'Delete this spot?',
+  deleteMessage:
+    'It leaves the map and every collection, with its comments. Photos taken here stay with their authors.',
+  deleted: 'Spot deleted.',
+  addedAt: 'Added this spot {{age}}',
+  firstPhoto: 'Give your spot a cover.',
+  addPhoto: 'Add your photo',
+  history: {
+    title: 'Edit history',
+    before: 'Before',
+    after: 'After',
+    emptyValue: '(empty)',
+    number: 'Edit {{number}}',
+    reverts: 'Reverts edit {{number}}',
+    deletedEditor: 'Deleted account',
+    revert: 'Revert',
+    revertTitle: 'Revert this edit?',
+    revertMessage: 'The earlier values come back, except in fields that were edited again since.',
+    emptyTitle: 'No edits yet',
+    emptyMessage: 'Seen something out of date? Anyone can improve a spot.',
+  },
+  errors: {
+    edit_conflict: 'Someone changed this while you were editing. Check it, then save again.',
+    revision_superseded: 'Later edits have already replaced all of this one.',
+    blank_text: 'This can’t be empty.',
+  },
+};
