@@ -18,7 +18,7 @@ interface ReadReceipt {
   sequence: number;
 }
 
-export type NotificationEvent =
+type NotificationEvent =
   | { kind: 'follow_dm'; threadId: string; senderName: string; text: string | null }
   | { kind: Exclude<Schemas['NotificationKind'], 'follow_dm'>; id: string };
 

@@ -13,18 +13,8 @@ from tests.factories.works import create_work
 
 
 @pytest.fixture
-async def user(database):
-    return await create_user(database)
-
-
-@pytest.fixture
 async def actor(database):
     return await create_user(database, display_name="Ben")
-
-
-@pytest.fixture
-async def headers(sign_in, user):
-    return await sign_in(user)
 
 
 @pytest.fixture

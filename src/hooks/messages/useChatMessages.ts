@@ -12,7 +12,7 @@ import { refreshThreads } from './inboxCache';
 import { useIsScreenVisible } from './useIsScreenVisible';
 import { useUnsentMessages, type UnsentMessage } from './useOutbox';
 
-export type StoredMessage = Schemas['MessageDetail'] & { status: 'received' | 'sent' | 'read' };
+type StoredMessage = Schemas['MessageDetail'] & { status: 'received' | 'sent' | 'read' };
 export type ChatMessage = StoredMessage | UnsentMessage;
 
 /** The rows of a chat, newest first. Showing the peer's messages marks them read. */
