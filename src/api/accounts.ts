@@ -54,6 +54,6 @@ export function sendAccountDeletionCode() {
   return callApi('post', '/me/deletion/code', {});
 }
 
-export function deleteAccount(body: Schemas['AccountDeletion']) {
+export function confirmAccountDeletion(body: Schemas['AccountDeletion']) {
   return callApi('delete', '/me', { body });
 }

@@ -99,3 +99,16 @@ async def test_thread_is_erased_with_its_last_member(
 
     async with database.open_session() as session:
         assert await session.scalar(select(Message)) is None
+
+
+async def test_revision_of_another_spot_remains_without_an_editor(
+    database, deleted_actor, other_actor, delete_account
+):
+    spot = await create_spot(database, other_actor.user)
+    edit = {"baseRevision": 0, "transport": "Tram 28"}
+    await deleted_actor.request("PATCH", f"/spots/{spot.id}", json=edit)
+
+    await delete_account(deleted_actor)
+
+    [revision] = (await other_actor.request("GET", f"/spots/{spot.id}/revisions"))["items"]
+    assert (revision["after"], revision["editor"]) == ({"transport": "Tram 28"}, None)

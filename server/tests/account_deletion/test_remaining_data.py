@@ -63,6 +63,8 @@ def publish_content(database, upload_image):
 
 
 async def interact_with_content(actor, ids_by_type, comment_text):
+    edit = {"baseRevision": 0, "transport": "Tram 28"}
+    await actor.request("PATCH", f"/spots/{ids_by_type['spot']}", json=edit)
     await actor.request("PUT", f"/likes/work/{ids_by_type['work']}")
     for target_type in ["spot", "work", "collection"]:
         await actor.request("PUT", f"/saves/{target_type}/{ids_by_type[target_type]}")

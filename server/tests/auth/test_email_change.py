@@ -13,11 +13,6 @@ async def user(database):
 
 
 @pytest.fixture
-async def headers(sign_in, user):
-    return await sign_in(user)
-
-
-@pytest.fixture
 async def change(client, mailer, headers):
     await client.post("/me/email/code", json={"newEmail": NEW_EMAIL}, headers=headers)
     return {

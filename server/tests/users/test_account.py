@@ -10,11 +10,6 @@ async def user(database):
     return await create_user(database, bio="Trains")
 
 
-@pytest.fixture
-async def headers(sign_in, user):
-    return await sign_in(user)
-
-
 async def test_update_changes_only_the_given_fields(client, headers):
     await client.patch("/me", json={"displayName": "  はると "}, headers=headers)
 

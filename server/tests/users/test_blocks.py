@@ -1,18 +1,6 @@
 from uuid import uuid4
 
-import pytest
-
 from tests.factories.users import create_block, create_user
-
-
-@pytest.fixture
-async def user(database):
-    return await create_user(database)
-
-
-@pytest.fixture
-async def headers(sign_in, user):
-    return await sign_in(user)
 
 
 async def list_blocked_ids(client, headers):

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useCountdown } from '@/hooks/accounts/useCountdown';
+import { useRemainingSeconds } from '@/hooks/accounts/useRemainingSeconds';
 import { describeError } from '@/i18n/errorMessages';
 
 import { FormError } from './FormError';
@@ -18,7 +18,7 @@ interface ResendButtonProps {
 
 export function ResendButton({ sendCode, onSent }: ResendButtonProps) {
   const { t } = useTranslation();
-  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+  const { remainingSeconds, restartCountdown } = useRemainingSeconds(RESEND_DELAY_SECONDS);
   const { mutate, isPending, error } = useMutation({
     mutationFn: sendCode,
     onSuccess: () => {

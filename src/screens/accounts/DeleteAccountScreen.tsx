@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { deleteAccount, sendAccountDeletionCode, type Account } from '@/api/accounts';
+import { confirmAccountDeletion, sendAccountDeletionCode, type Account } from '@/api/accounts';
 import { CodeConfirmation } from '@/components/accounts/settings/CodeConfirmation';
 import { CodeRequest } from '@/components/accounts/settings/CodeRequest';
 import { InfoBlock } from '@/components/ui/InfoBlock';
@@ -51,7 +51,7 @@ export function DeleteAccountScreen({ account: { email } }: { account: Account }
       isDestructive
       sendCodes={sendAccountDeletionCode}
       onConfirm={async (codes) => {
-        await deleteAccount(codes);
+        await confirmAccountDeletion(codes);
         clearSession();
         showToast(t('accounts.deleteAccount.done'));
       }}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OtherProfile } from '@/components/accounts/profile/OtherProfile';
 import { OwnProfile } from '@/components/accounts/profile/OwnProfile';
-import { ProfileSkeleton } from '@/components/accounts/profile/ProfileSkeleton';
+import { UserProfileSkeleton } from '@/components/accounts/profile/UserProfileSkeleton';
 import { QueryScreen } from '@/components/layout/QueryScreen';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -24,7 +24,7 @@ export function UserProfileScreen({ route }: ScreenProps<'UserProfile'>) {
     );
   }
   return (
-    <QueryScreen query={query} skeleton={<ProfileSkeleton />}>
+    <QueryScreen query={query} skeleton={<UserProfileSkeleton />}>
       {(profile) => <OtherProfile profile={profile} />}
     </QueryScreen>
   );

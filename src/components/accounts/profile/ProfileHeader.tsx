@@ -33,9 +33,9 @@ export function ProfileHeader({ user, counts, children }: ProfileHeaderProps) {
 
   return (
     <View className="gap-4 px-4 pb-3 pt-1">
-      <View className="flex-row items-center gap-4">
+      <View className="flex-row gap-4">
         <Avatar user={user} size={AVATAR_SIZE} />
-        <View className="flex-1 gap-1">
+        <View className="flex-1 justify-center gap-1">
           <Text role="heading" variant="heading">
             {user.displayName}
           </Text>

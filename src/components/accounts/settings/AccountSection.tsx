@@ -22,7 +22,7 @@ export function AccountSection({ account }: { account: Account }) {
       <DisclosureRow
         label={t('accounts.signIn.email')}
         icon={Mail}
-        value={account.email}
+        description={account.email}
         onPress={() => navigation.navigate('ChangeEmail')}
       />
       <DisclosureRow

@@ -104,7 +104,7 @@ export const accounts: Translated<typeof english> = {
     preferences: 'Preferencias',
     language: 'Idioma',
     theme: 'Tema',
-    followDevice: 'Como el dispositivo',
+    followDevice: 'Del sistema',
     light: 'Claro',
     dark: 'Oscuro',
     autoTranslate: 'Traducir automáticamente',

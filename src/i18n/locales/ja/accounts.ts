@@ -4,7 +4,7 @@ import type { accounts as english } from '../en/accounts';
 export const accounts: Translated<typeof english> = {
   signIn: {
     action: 'ログイン',
-    headline: 'どこに立つか、いつ撮るか。',
+    headline: 'どこに立つか、\nいつ撮るか。',
     codeIntro: '{{reason}}6桁のコードをメールでお送りします。',
     email: 'メールアドレス',
     emailPlaceholder: 'you@example.com',

@@ -4,7 +4,7 @@ import type { accounts as english } from '../en/accounts';
 export const accounts: Translated<typeof english> = {
   signIn: {
     action: '登录',
-    headline: '知道站在哪里，何时按下快门。',
+    headline: '知道站在哪里，\n何时按下快门。',
     codeIntro: '{{reason}}我们会向你的邮箱发送六位验证码。',
     email: '邮箱',
     emailPlaceholder: 'you@example.com',

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 const TICK_INTERVAL_MS = 1000;
 
 /** Counts down from mount. It reads the clock, since timers pause while the app is suspended. */
-export function useCountdown(durationSeconds: number) {
+export function useRemainingSeconds(durationSeconds: number) {
   const [startTime, setStartTime] = useState(() => Date.now());
   const [currentTime, setCurrentTime] = useState(startTime);
   const elapsedSeconds = Math.max(0, Math.round((currentTime - startTime) / 1000));

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 
-export function ProfileSkeleton() {
+export function UserProfileSkeleton() {
   return (
     <SkeletonGroup className="gap-4 px-4 pt-1">
       <View className="flex-row items-center gap-4">
