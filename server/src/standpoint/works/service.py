@@ -19,7 +19,7 @@ from standpoint.users.visibility import match_active
 from standpoint.works.models import Work, WorkMedia
 from standpoint.works.queries import match_visible_works
 from standpoint.works.schemas import MAX_IMAGE_COUNT, MAX_VIDEO_COUNT, WorkCreate, WorkUpdate
-from standpoint.works.search_terms import copy_spot_type_to_terms, replace_search_terms
+from standpoint.works.search_terms import index_caption, index_spot, is_spot_indexed
 
 MAX_COUNT_BY_KIND = {MediaKind.IMAGE: MAX_IMAGE_COUNT, MediaKind.VIDEO: MAX_VIDEO_COUNT}
 
@@ -72,6 +72,11 @@ async def set_work_status(session: AsyncSession, work: Work, status: ContentStat
     await refresh_spot_cover(session, work.spot_id)
 
 
+async def lock_linked_spot(session: AsyncSession, work_id: UUID) -> None:
+    """Call before locking a work: a spot edit locks the spot and then its works, in that order."""
+    await _lock_spot(session, await session.scalar(select(Work.spot_id).where(Work.id == work_id)))
+
+
 async def refresh_spot_cover(session: AsyncSession, spot_id: UUID | None) -> None:
     """Set the cover to the first media item of the most liked active work; the newest wins a tie.
 
@@ -95,12 +100,15 @@ async def refresh_spot_cover(session: AsyncSession, spot_id: UUID | None) -> Non
 
 
 async def handle_spot_change(session: AsyncSession, spot: Spot) -> None:
-    """Update the linked works after the name, type or status of `spot` changed."""
-    await _index_spot(session, Work.spot_id == spot.id, spot)
+    """Update the linked works if the name, type or status of `spot` changed."""
+    # All works of a spot are indexed together, so any one of them shows whether they are current.
+    work = await session.scalar(select(Work).where(Work.spot_id == spot.id).limit(1))
+    if work is not None and not await is_spot_indexed(session, work, spot):
+        await index_spot(session, Work.spot_id == spot.id, spot)
 
 
 async def unlink_spot_works(session: AsyncSession, spot_id: UUID) -> None:
-    await _index_spot(session, Work.spot_id == spot_id, None)
+    await index_spot(session, Work.spot_id == spot_id, None)
     await session.execute(update(Work).where(Work.spot_id == spot_id).values(spot_id=None))
     await refresh_spot_cover(session, spot_id)
 
@@ -130,10 +138,11 @@ async def _validate_spot(session: AsyncSession, author_id: UUID, spot_id: UUID |
 
 
 async def _lock_own_work(session: AsyncSession, work_id: UUID, author_id: UUID) -> Work:
+    await lock_linked_spot(session, work_id)
     work = await session.scalar(
         select(Work)
         .where(Work.id == work_id, match_visible_works(author_id, include_own_hidden=True))
-        .with_for_update()
+        .with_for_update(key_share=True)
     )
     if work is None:
         raise NotFoundError("work", work_id)
@@ -165,21 +174,5 @@ async def _refresh_spot_covers(session: AsyncSession, spot_ids: Iterable[UUID | 
 
 
 async def _index_work(session: AsyncSession, work: Work) -> None:
-    await _index_spot(session, Work.id == work.id, await _lock_spot(session, work.spot_id))
-    await replace_search_terms(session, Work.id == work.id, work.caption, is_spot_name=False)
-
-
-async def _index_spot(
-    session: AsyncSession, work_filter: ColumnElement[bool], spot: Spot | None
-) -> None:
-    """Make the matching works findable by the name and type of `spot`, if it is active."""
-    name, spot_type = "", None
-    if spot is not None and spot.status == ContentStatus.ACTIVE:
-        name, spot_type = spot.name, spot.type
-    await session.execute(
-        update(Work)
-        .where(work_filter, Work.spot_type.is_distinct_from(spot_type))
-        .values(spot_type=spot_type)
-    )
-    await replace_search_terms(session, work_filter, name, is_spot_name=True)
-    await copy_spot_type_to_terms(session, work_filter)
+    await index_spot(session, Work.id == work.id, await _lock_spot(session, work.spot_id))
+    await index_caption(session, work)
