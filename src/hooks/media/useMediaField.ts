@@ -20,11 +20,9 @@ import { usePickFiles } from './usePickFiles';
 export interface MediaFieldOptions extends MediaLimits {
   value: DraftMedia[];
   onChange: (value: DraftMedia[]) => void;
-  /** Receives the newly added items, whose metadata can prefill other fields. */
-  onAdd?: (addedItems: DraftMedia[]) => void;
 }
 
-export function useMediaField({ value, onChange, onAdd, ...limits }: MediaFieldOptions) {
+export function useMediaField({ value, onChange, ...limits }: MediaFieldOptions) {
   const { t } = useTranslation();
   const { media: service } = useServices();
   const pickFiles = usePickFiles();
@@ -49,7 +47,6 @@ export function useMediaField({ value, onChange, onAdd, ...limits }: MediaFieldO
     const addedItems = outcome.acceptedFiles.map((file) => createDraftMedia(service, file));
     if (addedItems.length === 0) return;
     onChange([...valueRef.current, ...addedItems]);
-    onAdd?.(addedItems);
   }
 
   function removeItem({ fileName }: DraftMedia): void {
