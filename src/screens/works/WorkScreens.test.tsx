@@ -155,7 +155,7 @@ describe('work form', () => {
     const exif = { GPSLatitude: 51.5, GPSLongitude: 0.07, GPSLongitudeRef: 'W' };
 
     await addFiles(createPickedFile({ exif }));
-    await pressButton(/^Tower Bridge/);
+    await pressButton(/· Tower Bridge$/);
 
     expect(listNearby.mock.calls[0]?.[0].query).toEqual({ lat: 51.5, lng: -0.07 });
     expect(await publishWork()).toMatchObject({ spotId: spot.id });

@@ -41,7 +41,7 @@ export const works = {
     removeSpot: 'Unlink spot',
     searchSpots: 'Search spots',
     nearPhoto: 'Near where this was taken',
-    spotAtDistance: '{{name}} · {{distance}}',
+    spotAtDistance: '{{distance}} · {{name}}',
     noSpots: 'No spots yet',
     skipSpot: 'You can publish without a spot and link one later.',
   },

@@ -44,7 +44,7 @@ export const works: Translated<typeof english> = {
     removeSpot: 'Desvincular el lugar',
     searchSpots: 'Buscar lugares',
     nearPhoto: 'Cerca de donde se tomó',
-    spotAtDistance: '{{name}} · {{distance}}',
+    spotAtDistance: '{{distance}} · {{name}}',
     noSpots: 'Aún no hay lugares',
     skipSpot: 'Puedes publicar sin lugar y vincularlo más tarde.',
   },

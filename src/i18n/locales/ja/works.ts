@@ -43,7 +43,7 @@ export const works: Translated<typeof english> = {
     removeSpot: 'リンクを解除',
     searchSpots: 'スポットを検索',
     nearPhoto: '撮影地の近く',
-    spotAtDistance: '{{name}} · {{distance}}',
+    spotAtDistance: '{{distance}} · {{name}}',
     noSpots: 'スポットはまだありません',
     skipSpot: 'スポットなしで公開し、あとからリンクすることもできます。',
   },

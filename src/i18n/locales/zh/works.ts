@@ -43,7 +43,7 @@ export const works: Translated<typeof english> = {
     removeSpot: '取消关联',
     searchSpots: '搜索机位',
     nearPhoto: '拍摄地附近',
-    spotAtDistance: '{{name}} · {{distance}}',
+    spotAtDistance: '{{distance}} · {{name}}',
     noSpots: '还没有机位',
     skipSpot: '可以先发布，稍后再关联机位。',
   },
