@@ -49,6 +49,12 @@ async def list_work_summaries(
     )
 
 
+def _match_reaction(model: type[Like | Save], viewer_id: UUID | None) -> ColumnElement[bool]:
+    # PostgreSQL plans EXISTS as a hash of all the viewer's reactions; this probes one index entry.
+    reaction_id = select(model.id).where(model.work_id == Work.id, model.user_id == viewer_id)
+    return reaction_id.scalar_subquery().is_not(None)
+
+
 async def _load_works(
     session: AsyncSession,
     schema: type[WorkSchema],
@@ -57,10 +63,14 @@ async def _load_works(
     *,
     include_own_hidden: bool,
 ) -> list[WorkSchema]:
-    is_liked = select(Like.id).where(Like.work_id == Work.id, Like.user_id == viewer_id).exists()
-    is_saved = select(Save.id).where(Save.work_id == Work.id, Save.user_id == viewer_id).exists()
     result = await session.execute(
-        select(Work, Spot.name, Spot.type, is_liked, is_saved)
+        select(
+            Work,
+            Spot.name,
+            Spot.type,
+            _match_reaction(Like, viewer_id),
+            _match_reaction(Save, viewer_id),
+        )
         .outerjoin(Spot, and_(Spot.id == Work.spot_id, match_visible_spots(viewer_id)))
         .options(joinedload(Work.author), selectinload(Work.media))
         .where(
@@ -70,9 +80,9 @@ async def _load_works(
         .execution_options(populate_existing=True)
     )
     works = {}
-    for work, spot_name, spot_type, has_like, has_save in result:
+    for work, spot_name, spot_type, is_liked, is_saved in result:
         item = works[work.id] = schema.model_validate(work)
-        item.is_liked, item.is_saved = has_like, has_save
+        item.is_liked, item.is_saved = is_liked, is_saved
         if work.spot_id and spot_name:
             item.spot = LinkedSpot(id=work.spot_id, name=spot_name, type=spot_type)
     return [works[work_id] for work_id in work_ids if work_id in works]
