@@ -1,9 +1,11 @@
 """Runs the installed Apertium with its English-Spanish and French-Spanish pairs."""
 
+import asyncio
 import os
 import shutil
 
 import pytest
+import uvloop
 
 from standpoint.translation.apertium import EXECUTABLE, ApertiumProvider
 from standpoint.translation.tasks import translate_pending_names
@@ -94,3 +96,9 @@ async def test_new_spot_becomes_searchable_in_english(database, providers, searc
     await translate_pending_names(database, providers)
 
     assert [item["name"] for item in await search_spots("lighthouse")] == ["Faro de Cabo Vilán"]
+
+
+async def test_runs_on_the_event_loop_that_uvicorn_uses(translation_provider):
+    translation = translation_provider.translate_lines(["El lago"], "es", "en")
+
+    assert await asyncio.to_thread(uvloop.run, translation) == ["The lake"]

@@ -7,6 +7,7 @@ from asyncio.subprocess import DEVNULL, PIPE
 from collections import defaultdict
 from collections.abc import Sequence
 from contextlib import suppress
+from tempfile import NamedTemporaryFile
 
 from standpoint.core.errors import UnavailableError
 from standpoint.translation.apertium_cleanup import clean_translation
@@ -40,7 +41,7 @@ class ApertiumProvider:
         # Phones type a curly apostrophe, with which the English dictionary misses "don't".
         translations = [line.replace("’", "'") for line in lines]
         for mode in (await self._load_mode_chains())[source, target]:
-            output = await self._run(["-u", "-f", "txt", mode], LINE_SEPARATOR.join(translations))
+            output = await self._run_mode(mode, LINE_SEPARATOR.join(translations))
             replies = output.split(LINE_SEPARATOR)
             if len(replies) != len(lines):
                 message = f"apertium {mode} returned {len(replies)} lines, expected {len(lines)}"
@@ -50,13 +51,19 @@ class ApertiumProvider:
 
     async def _load_mode_chains(self) -> ModeChains:
         if self._mode_chains is None:
-            self._mode_chains = plan_mode_chains((await self._run(["-l"], "")).split())
+            self._mode_chains = plan_mode_chains((await self._run_command("-l")).split())
         return self._mode_chains
 
-    async def _run(self, arguments: list[str], input_text: str) -> str:
+    async def _run_mode(self, mode: str, text: str) -> str:
+        # Apertium reopens /dev/stdin, which fails on the socket that uvloop gives a child process.
+        with NamedTemporaryFile(buffering=0) as input_file:
+            input_file.write(text.encode())
+            return await self._run_command("-u", "-f", "txt", mode, input_file.name)
+
+    async def _run_command(self, *arguments: str) -> str:
         try:
             async with asyncio.timeout(self._timeout_seconds), self._run_semaphore:
-                return await run_pipeline([self._executable, *arguments], input_text)
+                return await run_pipeline([self._executable, *arguments])
         except TimeoutError as error:
             raise create_timeout_error(self._timeout_seconds) from error
         except OSError as error:
@@ -64,13 +71,13 @@ class ApertiumProvider:
             raise UnavailableError(FailureCode.FAILED, message) from error
 
 
-async def run_pipeline(command: list[str], input_text: str) -> str:
+async def run_pipeline(command: list[str]) -> str:
     # The command is a shell script. Its own process group lets a timeout end every stage.
     process = await asyncio.create_subprocess_exec(
-        *command, stdin=PIPE, stdout=PIPE, stderr=DEVNULL, start_new_session=True
+        *command, stdin=DEVNULL, stdout=PIPE, stderr=DEVNULL, start_new_session=True
     )
     try:
-        output, _ = await process.communicate(input_text.encode())
+        output, _ = await process.communicate()
     except asyncio.CancelledError:
         with suppress(ProcessLookupError):
             os.killpg(process.pid, signal.SIGKILL)
