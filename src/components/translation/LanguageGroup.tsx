@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { findNativeLanguageName } from '@/lib/translation/languageNames';
+import { isRightToLeft, LEFT_TO_RIGHT_MARK } from '@/lib/translation/writingDirection';
 
 interface LanguageGroupProps {
   title: string;
@@ -40,7 +41,7 @@ export function LanguageGroup({
             key={language}
             role="radio"
             aria-checked={isSelected}
-            label={nativeName}
+            label={isRightToLeft(language) ? LEFT_TO_RIGHT_MARK + nativeName : nativeName}
             description={
               localName.toLowerCase() === nativeName.toLowerCase() ? undefined : localName
             }

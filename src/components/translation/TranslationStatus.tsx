@@ -34,7 +34,7 @@ export function TranslationStatus({ translation, targetLanguage }: TranslationSt
       action: { label: t('translation.language'), onPress: openLanguageSheet },
     },
     translating: {
-      title: t('translation.translating', { language: target }),
+      title: t('translation.translating'),
       caption: t('translation.writtenIn', { language: source }),
       onPress: openLanguageSheet,
       action: { label: t('common.cancel'), onPress: showOriginal },

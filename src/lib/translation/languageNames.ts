@@ -1,5 +1,5 @@
 /** Each language's name in its own script, for every language that a provider can offer. */
-const NATIVE_NAMES: Record<string, string> = {
+export const NATIVE_NAMES: Record<string, string> = {
   af: 'Afrikaans',
   an: 'Aragonés',
   ar: 'العربية',

@@ -1,7 +1,7 @@
 export const translation = {
   translate: 'Translate',
   translateTo: 'Translate to {{language}}',
-  translating: 'Translating to {{language}}…',
+  translating: 'Translating…',
   translatedFrom: 'Translated from {{language}}',
   writtenIn: 'Written in {{language}}',
   machineTranslation: 'Machine translation',

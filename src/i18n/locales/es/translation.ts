@@ -4,10 +4,10 @@ import type { translation as english } from '../en/translation';
 export const translation: Translated<typeof english> = {
   translate: 'Traducir',
   translateTo: 'Traducir al {{language}}',
-  translating: 'Traduciendo al {{language}}…',
+  translating: 'Traduciendo…',
   translatedFrom: 'Traducido del {{language}}',
   writtenIn: 'Escrito en {{language}}',
-  machineTranslation: 'Traducción automática',
+  machineTranslation: 'Automáticamente',
   showOriginal: 'Ver original',
   language: 'Idioma',
   chooseLanguage: 'Elegir otro idioma',

@@ -4,7 +4,7 @@ import type { translation as english } from '../en/translation';
 export const translation: Translated<typeof english> = {
   translate: '翻訳',
   translateTo: '{{language}}に翻訳',
-  translating: '{{language}}に翻訳中…',
+  translating: '翻訳中…',
   translatedFrom: '{{language}}から翻訳',
   writtenIn: '原文は{{language}}',
   machineTranslation: '機械翻訳',

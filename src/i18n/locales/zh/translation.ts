@@ -4,7 +4,7 @@ import type { translation as english } from '../en/translation';
 export const translation: Translated<typeof english> = {
   translate: '翻译',
   translateTo: '翻译成{{language}}',
-  translating: '正在翻译成{{language}}…',
+  translating: '正在翻译…',
   translatedFrom: '译自{{language}}',
   writtenIn: '原文为{{language}}',
   machineTranslation: '机器翻译',
