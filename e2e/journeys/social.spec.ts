@@ -3,24 +3,24 @@ import { expect, test } from '@playwright/test';
 import { createApiUser, visitorApi } from '../support/ApiUser';
 import { signIn, submitSignInForm } from '../support/signIn';
 import { postCollection, postWork } from '../support/social';
-import { postSpot } from '../support/works';
+import { createSpot } from '../support/spots';
 
 test('a collection is created from a search, reordered by dragging, and deleted', async ({
   page,
 }) => {
   const user = await createApiUser();
-  const [first, second] = [await postSpot(user), await postSpot(user)];
+  const [first, second] = [await createSpot(user), await createSpot(user)];
   await signIn(page, user);
   await page.getByRole('button', { name: 'Create', exact: true }).last().click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Collection/ })
     .click();
-  await page.getByRole('textbox', { name: 'Title' }).fill('Southern lakes');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Southern islands');
   await page.getByRole('button', { name: 'Add spots' }).click();
   for (const { name } of [first, second]) {
     await page.getByRole('searchbox').fill(name);
-    await expect(page.getByRole('checkbox', { name: 'Otago' })).toHaveText([new RegExp(name)]);
+    await expect(page.getByRole('checkbox', { name: 'Falkland' })).toHaveText([new RegExp(name)]);
     await page.getByRole('checkbox', { name }).click();
   }
   await page.getByRole('button', { name: 'Done' }).click();
@@ -33,7 +33,7 @@ test('a collection is created from a search, reordered by dragging, and deleted'
   );
   await page.getByRole('button', { name: 'Publish' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Southern lakes' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Southern islands' })).toBeVisible();
   const { data } = await user.api.get(new URL(page.url()).pathname);
   expect(data.itemIds).toEqual([second.id, first.id]);
 
@@ -46,7 +46,7 @@ test('a collection is created from a search, reordered by dragging, and deleted'
 
 test('the picker puts a spot into Saved and into a collection', async ({ page }) => {
   const user = await createApiUser();
-  const spot = await postSpot(await createApiUser());
+  const spot = await createSpot(await createApiUser());
   const collection = await postCollection(user, 'spot');
   await signIn(page, user);
   await page.goto(`/spots/${spot.id}`);
@@ -65,7 +65,7 @@ test('a comment that failed offline is sent later, and takes a reply', async ({
   page,
   context,
 }) => {
-  const spot = await postSpot(await createApiUser());
+  const spot = await createSpot(await createApiUser());
   await signIn(page, await createApiUser('Tom'));
   await page.goto(`/spots/${spot.id}`);
   await page.getByRole('button', { name: 'Add a comment' }).click();

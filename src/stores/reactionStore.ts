@@ -16,13 +16,13 @@ function getEntry(key: string): ReactionEntry {
 }
 
 /**
- * Shows `isActive` at once, and calls `send` until the server has the latest value, with one call
+ * Shows `isActive` at once, and calls `sendValue` until the server has the latest value, with one call
  * per `key` in flight. If a call fails, restores the last confirmed value and rejects.
  */
 export async function writeReaction(
   key: string,
   isActive: boolean,
-  send: (isActive: boolean) => Promise<unknown>,
+  sendValue: (isActive: boolean) => Promise<unknown>,
 ): Promise<void> {
   const previousEntry = getEntry(key);
   useReactionStore.setState({ [key]: { isActive, isSending: true } });
@@ -32,7 +32,7 @@ export async function writeReaction(
   try {
     do {
       const latestValue = getEntry(key).isActive ?? isActive;
-      await send(latestValue);
+      await sendValue(latestValue);
       confirmedValue = latestValue;
     } while ((getEntry(key).isActive ?? isActive) !== confirmedValue);
   } finally {

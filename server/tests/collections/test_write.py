@@ -9,11 +9,11 @@ from tests.factories.works import create_work
 
 @pytest.fixture
 def post_collection(client, headers):
-    async def post(**overrides):
+    async def send_request(**overrides):
         body = {"title": "London at dusk", "itemKind": "spot", **overrides}
         return await client.post("/collections", json=body, headers=headers)
 
-    return post
+    return send_request
 
 
 @pytest.mark.parametrize(("item_kind", "factory"), [("spot", create_spot), ("work", create_work)])

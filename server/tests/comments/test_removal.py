@@ -17,11 +17,11 @@ async def parent(database, user, spot):
 
 @pytest.fixture
 def get_counts(get_comments):
-    async def get():
+    async def fetch_counts():
         page = await get_comments()
         return page["commentCount"], sum(1 + item["replyCount"] for item in page["items"])
 
-    return get
+    return fetch_counts
 
 
 async def set_status(database, comment, status):

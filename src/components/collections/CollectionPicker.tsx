@@ -34,7 +34,7 @@ function CollectionChoiceRow({
   itemId: string;
 }) {
   const { t } = useTranslation();
-  const { isIncluded, itemCount, toggle } = useCollectionMembership(choice, itemId);
+  const { isIncluded, itemCount, toggleMembership } = useCollectionMembership(choice, itemId);
   const [thumbnail] = choice.thumbnails;
   return (
     <ChoiceRow
@@ -48,7 +48,7 @@ function CollectionChoiceRow({
         )
       }
       isChecked={isIncluded}
-      onPress={toggle}
+      onPress={toggleMembership}
     />
   );
 }
@@ -75,7 +75,7 @@ export function CollectionPicker({ itemKind, item, onClose }: CollectionPickerPr
           caption={t('social.picker.savedHint')}
           image={<Icon icon={Bookmark} size={24} color="accentText" isFilled={save.isActive} />}
           isChecked={save.isActive}
-          onPress={save.toggle}
+          onPress={save.toggleReaction}
         />
         {choices.map((choice) => (
           <CollectionChoiceRow key={choice.id} choice={choice} itemId={item.id} />

@@ -27,7 +27,7 @@ interface ReactionButtonProps {
   /** The count in words, for screen readers. */
   countLabel: string;
   variant: 'photo' | 'plain';
-  reaction: { isActive: boolean; count: number; toggle: () => void };
+  reaction: { isActive: boolean; count: number; toggleReaction: () => void };
 }
 
 /** An icon with a count, which pops when it is switched on. Reanimated honours reduced motion. */
@@ -37,7 +37,7 @@ export function ReactionButton({
   label,
   countLabel,
   variant,
-  reaction: { isActive, count, toggle },
+  reaction: { isActive, count, toggleReaction },
 }: ReactionButtonProps) {
   const { formatNumber } = useFormatters();
   const { colors } = useTheme();
@@ -57,7 +57,7 @@ export function ReactionButton({
         ),
       );
     }
-    toggle();
+    toggleReaction();
   }
 
   return (

@@ -46,7 +46,7 @@ export function SaveButton({ targetType, target, variant }: SaveButtonProps) {
       variant={save.isActive ? 'secondary' : 'primary'}
       onPress={() => {
         if (!save.isActive) void impactAsync(ImpactFeedbackStyle.Light);
-        save.toggle();
+        save.toggleReaction();
       }}
     />
   );

@@ -21,6 +21,6 @@ export function useCollectionMembership(choice: Schemas['CollectionChoice'], ite
   return {
     isIncluded,
     itemCount: choice.itemCount + Number(isIncluded) - Number(choice.containsItem),
-    toggle: () => mutation.mutate(!isIncluded),
+    toggleMembership: () => mutation.mutate(!isIncluded),
   };
 }

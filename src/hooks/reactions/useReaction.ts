@@ -31,22 +31,22 @@ function useReaction(reaction: Reaction, wasActive: boolean, fetchedCount: numbe
   const storeKey = getStoreKey(useAccount()?.id, reaction);
   const isActive = useReactionStore((entries) => entries[storeKey]?.isActive) ?? wasActive;
 
-  async function send(value: boolean): Promise<void> {
+  async function sendValue(value: boolean): Promise<void> {
     await sendReaction(reaction, value);
     if (reaction.kind === 'save') void queryClient.invalidateQueries({ queryKey: saveKeys.all });
   }
 
-  function toggle(): void {
+  function toggleReaction(): void {
     requireAccount(reaction.kind, () => {
       // A visitor signs in before this callback runs, so `storeKey` can be out of date.
       const key = getStoreKey(useAccountStore.getState().account?.id, reaction);
-      writeReaction(key, !isActive, send).catch((error: unknown) =>
+      writeReaction(key, !isActive, sendValue).catch((error: unknown) =>
         showToast(t(`social.reactions.failed.${reaction.kind}`, { reason: describeError(error) })),
       );
     });
   }
 
-  return { isActive, count: fetchedCount + Number(isActive) - Number(wasActive), toggle };
+  return { isActive, count: fetchedCount + Number(isActive) - Number(wasActive), toggleReaction };
 }
 
 export function useLike(work: LikeTarget) {

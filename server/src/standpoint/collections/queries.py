@@ -126,7 +126,10 @@ async def _load_thumbnails(
     spots = await list_spot_summaries(session, item_ids_by_kind[ItemKind.SPOT], viewer_id)
     works = await list_work_summaries(session, item_ids_by_kind[ItemKind.WORK], viewer_id)
     thumbnails = [
-        *(CollectionThumbnail(item_id=s.id, cover=s.cover, spot_type=s.type) for s in spots),
-        *(CollectionThumbnail(item_id=w.id, cover=w.cover, spot_type=None) for w in works),
+        *(
+            CollectionThumbnail(item_id=spot.id, cover=spot.cover, spot_type=spot.type)
+            for spot in spots
+        ),
+        *(CollectionThumbnail(item_id=work.id, cover=work.cover, spot_type=None) for work in works),
     ]
     return {thumbnail.item_id: thumbnail for thumbnail in thumbnails}
