@@ -11,21 +11,15 @@ from tests.factories.users import create_user
 
 
 @pytest.fixture
-async def author(database):
-    return await create_user(database)
-
-
-@pytest.fixture
-async def create_media_ids(database, author):
+async def create_media_ids(database, user):
     async def create(count, **overrides):
-        return [str((await create_media(database, author, **overrides)).id) for _ in range(count)]
+        return [str((await create_media(database, user, **overrides)).id) for _ in range(count)]
 
     return create
 
 
 @pytest.fixture
-async def post_work(client, sign_in, author, create_media_ids):
-    headers = await sign_in(author)
+async def post_work(client, headers, create_media_ids):
     default_body = {"mediaIds": await create_media_ids(1)}
 
     async def post(**body):

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from tests.factories.spots import create_spot
@@ -6,20 +8,15 @@ from tests.factories.works import create_work
 
 
 @pytest.fixture
-async def author(database):
-    return await create_user(database)
-
-
-@pytest.fixture
-async def work(database, author):
+async def work(database, user):
     spot = await create_spot(database)
-    return await create_work(database, author, spot, caption="Morning fog", camera="X-T5", iso=100)
+    return await create_work(database, user, spot, caption="Morning fog", camera="X-T5", iso=100)
 
 
 @pytest.fixture
-async def patch_work(client, sign_in, author, work):
+async def patch_work(client, headers, work):
     async def patch(**body):
-        return await client.patch(f"/works/{work.id}", json=body, headers=await sign_in(author))
+        return await client.patch(f"/works/{work.id}", json=body, headers=headers)
 
     return patch
 
@@ -62,8 +59,8 @@ async def test_unlinked_work_no_longer_matches_the_spot_name(client, patch_work)
     assert await search_captions(client, "tower") == []
 
 
-async def test_deleted_work_is_not_found(client, sign_in, author, work):
-    response = await client.delete(f"/works/{work.id}", headers=await sign_in(author))
+async def test_deleted_work_is_not_found(client, headers, work):
+    response = await client.delete(f"/works/{work.id}", headers=headers)
 
     assert (response.status_code, (await client.get(f"/works/{work.id}")).status_code) == (204, 404)
 
@@ -75,3 +72,16 @@ async def test_another_user_cannot_change_a_work(client, database, sign_in, work
     response = await client.request(method, f"/works/{work.id}", json={}, headers=headers)
 
     assert response.status_code == 403
+
+
+@pytest.mark.commits
+async def test_likes_and_edits_do_not_deadlock_with_a_spot_edit(client, headers, work, patch_work):
+    responses = await asyncio.gather(
+        client.patch(
+            f"/spots/{work.spot_id}", json={"baseRevision": 0, "type": "railway"}, headers=headers
+        ),
+        client.put(f"/likes/work/{work.id}", headers=headers),
+        patch_work(caption="Evening rain"),
+    )
+
+    assert [response.status_code for response in responses] == [200] * 3

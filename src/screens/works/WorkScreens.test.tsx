@@ -7,8 +7,8 @@ import {
 import { createSpotDetail, createSpotListItem } from '@dev/testing/factories/spots';
 import { createWork } from '@dev/testing/factories/works';
 import { createApiError, createNetworkError, createPage, FakeApi } from '@dev/testing/FakeApi';
-import { getCurrentRoute, renderApp, setDeviceOnline } from '@dev/testing/renderApp';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { renderApp, setDeviceOnline } from '@dev/testing/renderApp';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
 import type { PickedFile } from '@/lib/media/draftMedia';
@@ -24,8 +24,8 @@ function fillField(label: string, text: string): void {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-async function waitForRoute(name: string): Promise<void> {
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe(name));
+async function waitForDetail(): Promise<void> {
+  await screen.findByText('Ask a question or share a tip.');
 }
 
 describe('Work detail', () => {
@@ -36,7 +36,7 @@ describe('Work detail', () => {
     api.on('get', '/comments', () => ({ ...createPage([]), commentCount: 0 }));
     signInAs(account);
     await renderApp({ api, route: { name: 'WorkDetail', params: { workId: work.id } } });
-    await screen.findByText('Ask a question or share a tip.');
+    await waitForDetail();
     return { api, work };
   }
 
@@ -99,7 +99,7 @@ describe('work form', () => {
 
     async function publishWork() {
       await pressButton('Publish');
-      await waitForRoute('WorkDetail');
+      await waitForDetail();
       return postWork.mock.lastCall?.[0].body;
     }
 
@@ -184,7 +184,7 @@ describe('work form', () => {
     expect(postWork).not.toHaveBeenCalled();
     await act(async () => finishUpload(createMediaDetail({ id: 'slow-upload' })));
 
-    await waitForRoute('WorkDetail');
+    await waitForDetail();
     expect(postWork.mock.lastCall?.[0].body.mediaIds).toEqual(['slow-upload']);
   });
 
