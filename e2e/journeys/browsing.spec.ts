@@ -11,7 +11,7 @@ async function searchFor(page: Page, query: string): Promise<void> {
 test('a visitor scrolls Discover into its second page', async ({ page }) => {
   const secondPage = page.waitForResponse(/\/spots\?.*cursor=/);
   await page.goto('/');
-  await page.getByRole('button', { name: /^Save/ }).first().hover();
+  await page.getByRole('link').first().hover();
 
   await page.mouse.wheel(0, 5000);
 

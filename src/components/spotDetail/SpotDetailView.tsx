@@ -27,6 +27,7 @@ export function SpotDetailView({ spot }: { spot: Schemas['SpotDetail'] }) {
       <SpotTitleBar
         spot={spot}
         title={translation.displayedSpot.name}
+        onTranslate={() => translation.setIsLanguageSheetOpen(true)}
         scrollOffset={scrollOffset}
       />
       <Animated.ScrollView

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import Languages from 'lucide-react-native/icons/languages';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,10 +33,11 @@ interface SpotTitleBarProps {
   spot: Schemas['SpotDetail'];
   title: string;
   scrollOffset: SharedValue<number>;
+  onTranslate: () => void;
 }
 
 /** Buttons over the photo header, which become a solid title bar as the header scrolls away. */
-export function SpotTitleBar({ spot, title, scrollOffset }: SpotTitleBarProps) {
+export function SpotTitleBar({ spot, title, scrollOffset, onTranslate }: SpotTitleBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -43,6 +45,11 @@ export function SpotTitleBar({ spot, title, scrollOffset }: SpotTitleBarProps) {
   const [isCollapsed, setIsCollapsed] = useState(false);
   const editingActions = useSpotEditingActions(spot);
   const reportActions = useReportActions({ type: 'spot', id: spot.id, authorId: spot.author.id });
+  const translateAction = {
+    label: t('translation.translate'),
+    icon: Languages,
+    onPress: onTranslate,
+  };
   const variant = isCollapsed ? 'surface' : 'photo';
 
   useAnimatedReaction(
@@ -79,7 +86,7 @@ export function SpotTitleBar({ spot, title, scrollOffset }: SpotTitleBarProps) {
         />
         <MenuButton
           title={title}
-          actions={[...editingActions, ...reportActions]}
+          actions={[translateAction, ...editingActions, ...reportActions]}
           variant={variant}
         />
       </View>

@@ -6,9 +6,10 @@ import { useRestoredAccount } from '@/hooks/accounts/useRestoredAccount';
 import { useDraftStore } from '@/stores/draftStore';
 import { useMapViewStore } from '@/stores/mapViewStore';
 import { useSettingsStore } from '@/stores/settingsStore';
+import { useTranslationStore } from '@/stores/translationStore';
 import { fontAssets } from '@/theme/fonts';
 
-const STARTUP_STORES = [useSettingsStore, useDraftStore, useMapViewStore];
+const STARTUP_STORES = [useTranslationStore, useSettingsStore, useDraftStore, useMapViewStore];
 
 /** Loads what the first frame depends on, then hides the splash screen and returns true. */
 export function useStartup(): boolean {
