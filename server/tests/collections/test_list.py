@@ -71,6 +71,20 @@ async def test_search_pages_title_starts_first_then_alphabetically(client, datab
     assert await list_titles(client, q="night") == titles
 
 
+async def test_search_pages_through_inner_word_matches(client, database, user):
+    titles = [f"City night {index:02}" for index in range(21)]
+    for title in titles:
+        await create_collection(database, user, title=title)
+
+    assert await list_titles(client, q="night") == titles
+
+
+async def test_search_lists_a_title_that_matches_twice_once(client, database):
+    await create_collection(database, title="Night after night")
+
+    assert await list_titles(client, q="night") == ["Night after night"]
+
+
 async def test_search_follows_a_rename(client, database, user, headers):
     collection = await create_collection(database, user, title="London")
 

@@ -61,3 +61,15 @@ async def test_keeps_the_latest_saves_past_the_limit(client, database, user, hea
         [str(spots[1].id)],
         True,
     )
+
+
+async def test_reports_truncation_of_collected_spots(client, database, user, headers, monkeypatch):
+    monkeypatch.setattr(queries, "MAX_OFFLINE_ITEM_COUNT", 1)
+    spots = [await create_spot(database) for _ in range(2)]
+    for spot in spots:
+        await create_collection(database, user, [spot])
+
+    body = (await client.get("/me/offline-spots", headers=headers)).json()
+
+    assert [item["id"] for item in body["items"]] == [str(spots[1].id)]
+    assert body["isTruncated"]

@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, select, tuple_
+from sqlalchemy import Integer, Select, literal_column, or_, select, tuple_, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -26,7 +26,7 @@ from standpoint.core.pagination import (
 from standpoint.core.schemas import constrain_text
 from standpoint.core.search_text import MAX_TERM_LENGTH, match_prefix, normalize_search_text
 
-# Whether the match starts after the title's first word, the normalised title, and the id.
+# Whether the match starts after the title's first word, the matching term, and the id.
 SEARCH_SORT_KEY = TypeAdapter(tuple[bool, Annotated[str, constrain_text(MAX_TERM_LENGTH)], UUID])
 
 
@@ -89,18 +89,47 @@ async def _search_ids(
     prefix = normalize_search_text(query)
     if not prefix:
         return Page(items=[], next_cursor=None)
-    title = aliased(CollectionTerm)
-    matching_ids = select(CollectionTerm.collection_id).where(
-        match_prefix(CollectionTerm.term, prefix)
+    is_inner_word, term, collection_id = (
+        decode_cursor(cursor, SEARCH_SORT_KEY) if cursor else (False, prefix, UUID(int=0))
     )
-    sort_key = (~match_prefix(title.term, prefix), title.term, Collection.id)
-    statement = statement.join(
-        title, (title.collection_id == Collection.id) & (title.position == 0)
-    ).where(Collection.id.in_(matching_ids))
-    if cursor is not None:
-        statement = statement.where(tuple_(*sort_key) > decode_cursor(cursor, SEARCH_SORT_KEY))
-    return await _fetch_id_page(
-        session, statement.with_only_columns(*sort_key).order_by(*sort_key).limit(PAGE_SIZE + 1)
+    title_matches, inner_matches = _select_matches(statement, prefix)
+    is_after_cursor = tuple_(CollectionTerm.term, CollectionTerm.collection_id) > (
+        term,
+        collection_id,
+    )
+    branches = (
+        [inner_matches.where(is_after_cursor)]
+        if is_inner_word
+        else [title_matches.where(is_after_cursor), inner_matches]
+    )
+    rows = union_all(*branches).subquery()
+    return await _fetch_id_page(session, select(rows).order_by(*rows.c).limit(PAGE_SIZE + 1))
+
+
+def _select_matches(
+    statement: Select[UUID], prefix: str
+) -> tuple[Select[bool, str, UUID], Select[bool, str, UUID]]:
+    """Return a page of title matches and one of inner-word matches, each read in index order."""
+    # An inline literal lets a prepared statement use the partial indexes.
+    title_position = literal_column("0", Integer)
+    is_inner_word = CollectionTerm.position > title_position
+    matches = (
+        statement.join(CollectionTerm)
+        .with_only_columns(is_inner_word, CollectionTerm.term, CollectionTerm.collection_id)
+        .where(match_prefix(CollectionTerm.term, prefix))
+        .order_by(CollectionTerm.term, CollectionTerm.collection_id)
+        .limit(PAGE_SIZE + 1)
+    )
+    # A collection appears once, under its best-ranked term.
+    other = aliased(CollectionTerm)
+    better_match = select(other.position).where(
+        other.collection_id == CollectionTerm.collection_id,
+        match_prefix(other.term, prefix),
+        or_(other.position == 0, other.term < CollectionTerm.term),
+    )
+    return (
+        matches.where(CollectionTerm.position == title_position),
+        matches.where(is_inner_word, ~better_match.exists()),
     )
 
 

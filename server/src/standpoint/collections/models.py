@@ -73,9 +73,17 @@ class CollectionTerm(Base):
     """The normalised title from one word start on. Position 0 is the whole title."""
 
     __tablename__ = "collection_terms"
+    __table_args__ = (
+        Index(
+            "ix_collection_terms_title", "term", "collection_id", postgresql_where="position = 0"
+        ),
+        Index(
+            "ix_collection_terms_inner", "term", "collection_id", postgresql_where="position > 0"
+        ),
+    )
 
     collection_id: Mapped[UUID] = mapped_column(
         ForeignKey("collections.id", ondelete="CASCADE"), primary_key=True
     )
     position: Mapped[int] = mapped_column(primary_key=True)
-    term: Mapped[str] = mapped_column(Text(collation="C"), index=True)
+    term: Mapped[str] = mapped_column(Text(collation="C"))

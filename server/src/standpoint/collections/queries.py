@@ -89,13 +89,14 @@ async def list_collection_summaries(
         .order_by(CollectionItem.position)
         .limit(THUMBNAIL_COUNT)
     )
-    is_saved = select(Save.id).where(Save.collection_id == Collection.id, Save.user_id == viewer_id)
+    save_id = select(Save.id).where(Save.collection_id == Collection.id, Save.user_id == viewer_id)
     result = await session.execute(
         select(
             Collection,
             item_count.scalar_subquery(),
             func.array(first_item_ids.scalar_subquery()),
-            is_saved.exists(),
+            # The planner can turn EXISTS into a hash of all the viewer's saves.
+            save_id.scalar_subquery().is_not(None),
         )
         .options(joinedload(Collection.owner))
         .where(

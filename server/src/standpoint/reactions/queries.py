@@ -1,8 +1,9 @@
 """Reads what one user has saved."""
 
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, union, union_all
+from sqlalchemy import Select, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standpoint.collections.models import Collection, CollectionItem
@@ -24,6 +25,8 @@ from standpoint.users.visibility import match_visible
 from standpoint.works.queries import list_work_summaries
 
 MAX_OFFLINE_SPOT_COUNT = 1000
+# Higher than the limit on spots, because collections overlap.
+MAX_OFFLINE_ITEM_COUNT = 3000
 
 
 async def list_saves(session: AsyncSession, user_id: UUID, query: SaveListQuery) -> Page[SavedItem]:
@@ -57,28 +60,47 @@ async def list_saves(session: AsyncSession, user_id: UUID, query: SaveListQuery)
 
 
 async def list_offline_spots(session: AsyncSession, user_id: UUID) -> OfflineSpotList:
-    """Return the spots that the user saved or collected, the most recent first."""
-    collections = union(
-        select(Collection.id, Collection.created_at).where(Collection.owner_id == user_id),
+    """Return the spots that the user saved, latest first, and then the collected ones."""
+    saved_spots = await session.execute(
+        select(Spot.id, Spot.revision)
+        .join(Save, Save.spot_id == Spot.id)
+        .where(Save.user_id == user_id, match_visible_spots(user_id))
+        .order_by(Save.created_at.desc())
+        .limit(MAX_OFFLINE_SPOT_COUNT + 1)
+    )
+    revisions = dict(saved_spots.all())
+    item_count = 0
+    if len(revisions) <= MAX_OFFLINE_SPOT_COUNT:
+        items = _select_collected_spot_ids(user_id).limit(MAX_OFFLINE_ITEM_COUNT).subquery()
+        result = await session.execute(
+            select(Spot.id, Spot.revision, match_visible_spots(user_id))
+            .join(items, items.c.spot_id == Spot.id)
+            .order_by(items.c.added_at.desc())
+        )
+        rows = result.all()
+        item_count = len(rows)
+        revisions |= {spot_id: revision for spot_id, revision, is_visible in rows if is_visible}
+
+    versions = [SpotVersion(id=spot_id, revision=number) for spot_id, number in revisions.items()]
+    return OfflineSpotList(
+        items=versions[:MAX_OFFLINE_SPOT_COUNT],
+        is_truncated=len(versions) > MAX_OFFLINE_SPOT_COUNT or item_count == MAX_OFFLINE_ITEM_COUNT,
+    )
+
+
+def _select_collected_spot_ids(user_id: UUID) -> Select[UUID | None, datetime]:
+    """Select the items of the user's own and saved collections, the latest collection first."""
+    collections = union_all(
+        select(Collection.id, Collection.created_at.label("added_at")).where(
+            Collection.owner_id == user_id
+        ),
         select(Collection.id, Save.created_at)
         .join(Save, Save.collection_id == Collection.id)
         .where(Save.user_id == user_id, match_visible_collections(user_id)),
     ).subquery()
-    references = union_all(
-        select(Save.spot_id, Save.created_at).where(Save.user_id == user_id),
-        select(CollectionItem.spot_id, collections.c.created_at).join(
-            collections, collections.c.id == CollectionItem.collection_id
-        ),
-    ).subquery()
-    result = await session.execute(
-        select(Spot.id, Spot.revision)
-        .join(references, references.c.spot_id == Spot.id)
-        .where(match_visible_spots(user_id))
-        .group_by(Spot.id)
-        .order_by(func.max(references.c.created_at).desc(), Spot.id)
-        .limit(MAX_OFFLINE_SPOT_COUNT + 1)
-    )
-    versions = [SpotVersion.model_validate(row) for row in result]
-    return OfflineSpotList(
-        items=versions[:MAX_OFFLINE_SPOT_COUNT], is_truncated=len(versions) > MAX_OFFLINE_SPOT_COUNT
+    return (
+        select(CollectionItem.spot_id, collections.c.added_at)
+        .join(collections, collections.c.id == CollectionItem.collection_id)
+        .where(CollectionItem.spot_id.is_not(None))
+        .order_by(collections.c.added_at.desc())
     )

@@ -16,7 +16,7 @@ from standpoint.reactions.models import Like, Save
 from standpoint.reactions.schemas import ReactionState
 from standpoint.spots.models import Spot
 from standpoint.works.models import Work
-from standpoint.works.service import refresh_spot_cover
+from standpoint.works.service import lock_linked_spot, refresh_spot_cover
 
 SAVE_COLUMNS: dict[type[Work | Collection | Spot], Mapped[UUID | None]] = {
     Work: Save.work_id,
@@ -29,6 +29,7 @@ NOTIFICATION_CODES = {Like: NotificationCode.WORK_LIKED, Save: NotificationCode.
 async def set_like(
     session: AsyncSession, user_id: UUID, target: Target, *, is_active: bool
 ) -> ReactionState:
+    await lock_linked_spot(session, target.id)
     work = await get_visible_target(session, target, user_id, include_own_hidden=True, lock=True)
     assert isinstance(work, Work)
     if count_change := await _write_reaction(
@@ -52,13 +53,15 @@ async def set_save(
 
 async def erase_reactions_of_user(session: AsyncSession, user_id: UUID) -> None:
     """Delete the user's likes and saves, and correct the counters and covers."""
+    is_liked = Work.id.in_(select(Like.work_id).where(Like.user_id == user_id))
+    # Spots are locked before their works, as in `set_like`.
     spot_ids = await session.scalars(
-        update(Work)
-        .where(Work.id.in_(select(Like.work_id).where(Like.user_id == user_id)))
-        .values(like_count=Work.like_count - 1)
-        .returning(Work.spot_id)
+        select(Spot.id)
+        .where(Spot.id.in_(select(Work.spot_id).where(is_liked)))
+        .order_by(Spot.id)
+        .with_for_update(key_share=True)
     )
-    affected_spot_ids = {spot_id for spot_id in spot_ids if spot_id}
+    await session.execute(update(Work).where(is_liked).values(like_count=Work.like_count - 1))
     for model, target_column in SAVE_COLUMNS.items():
         await session.execute(
             update(model)
@@ -67,7 +70,7 @@ async def erase_reactions_of_user(session: AsyncSession, user_id: UUID) -> None:
         )
     await session.execute(delete(Like).where(Like.user_id == user_id))
     await session.execute(delete(Save).where(Save.user_id == user_id))
-    for spot_id in sorted(affected_spot_ids):
+    for spot_id in spot_ids:
         await refresh_spot_cover(session, spot_id)
 
 
