@@ -10,8 +10,6 @@ export function markersQuery(query: QueryOf<'/map/markers'>) {
   return queryOptions({
     queryKey: [...spotKeys.all, 'markers', query],
     queryFn: ({ signal }) => callApi('get', '/map/markers', { query, signal }),
-    // Every pan adds an entry of up to 500 markers.
-    gcTime: 60_000,
   });
 }
 

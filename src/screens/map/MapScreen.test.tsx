@@ -134,6 +134,28 @@ describe('markers', () => {
     expect(screen.getByText('Glass walkway')).toBeVisible();
   });
 
+  it('closes the list when another screen moves the Map', async () => {
+    const { user } = await renderMap(createMapApi([BRIDGE]).api, LONDON_BOUNDS);
+    await user.press(await findButton('List spots in view'));
+    await screen.findByText('In view: 1');
+
+    act(() => setMapDestination({ kind: 'bounds', bounds: LONDON_BOUNDS }));
+
+    expect(screen.queryByText('In view: 1')).toBeNull();
+  });
+
+  it('requests events alone when the filter says so', async () => {
+    useFilterStore.setState({ category: 'events' });
+    const { api, listMarkers } = createMapApi([]);
+    const event = { id: 'event-1', kind: 'event', type: null, lat: 51.5, lng: -0.1 } as const;
+    listMarkers.mockReturnValue({ items: [event], isTruncated: false });
+
+    await renderMap(api, LONDON_BOUNDS);
+
+    expect(await findButton('Event')).toBeVisible();
+    expect(listMarkers.mock.lastCall?.[0].query.category).toBe('events');
+  });
+
   it('marks cluster counts as a minimum when the server sampled the markers', async () => {
     await renderMap(createMapApi([BRIDGE, PARK], true).api);
 

@@ -20,6 +20,7 @@ import { useBottomClearance } from '@/hooks/common/useBottomClearance';
 import { useMapExplorer } from '@/hooks/map/useMapExplorer';
 import type { Cluster } from '@/lib/geo/clusters';
 import { useServices } from '@/services/services';
+import { useMapViewStore } from '@/stores/mapViewStore';
 
 export function MapScreen() {
   const { t } = useTranslation();
@@ -30,6 +31,9 @@ export function MapScreen() {
   const explorer = useMapExplorer();
   const { visibleBounds, markersInView, isTruncated, selectedMarker, devicePosition } = explorer;
   const [listing, setListing] = useState<MarkerListing | null>(null);
+  // The list reopens after a visit to one of its spots, unless that visit sent the Map elsewhere.
+  const hasDestination = useMapViewStore((state) => state.destination !== null);
+  if (hasDestination && listing) setListing(null);
 
   function openCluster({ items, expansionZoom }: Cluster<Schemas['Marker']>): void {
     if (expansionZoom === null)
