@@ -4,10 +4,8 @@ import obstore
 import pytest
 from sqlalchemy import text
 
-from standpoint.dynamics.models import Dynamic, DynamicCategory
 from standpoint.metadata import metadata
 from tests.factories.media_files import encode_image, upload_file
-from tests.factories.rows import insert_row
 from tests.factories.spots import create_spot
 
 # Every text that the deletion must erase contains this word, the email address included.
@@ -47,9 +45,13 @@ def publish_content(database, upload_image):
 
         spot_id = str((await create_spot(database, actor.user, name=content_text)).id)
         media_ids = [await upload_image(actor)]
-        dynamic = Dynamic(author_id=actor.user.id, category=DynamicCategory.NEWS, body=content_text)
         return {
-            "dynamic": str((await insert_row(database, dynamic)).id),
+            "dynamic": await create(
+                "/dynamics",
+                category="news",
+                body=content_text,
+                mediaIds=[await upload_image(actor)],
+            ),
             "spot": spot_id,
             "work": await create(
                 "/works", caption=content_text, mediaIds=media_ids, spotId=spot_id
@@ -71,6 +73,7 @@ async def interact_with_content(actor, ids_by_type, comment_text):
     for target_type, target_id in ids_by_type.items():
         target = {"targetType": target_type, "targetId": target_id}
         await actor.request("POST", "/comments", json=target | {"body": comment_text})
+        await actor.request("POST", "/reports", json=target | {"reason": "spam"})
 
 
 async def test_no_table_or_file_holds_data_of_the_user(
