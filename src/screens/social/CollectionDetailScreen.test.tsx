@@ -27,6 +27,7 @@ async function renderCollection() {
     route: { name: 'CollectionDetail', params: { collectionId: collection.id } },
   });
   const likeButton = await screen.findByRole('checkbox', { name: 'Like, 7 likes' });
+  await waitFor(() => expect(app.queryCache.isFetching()).toBe(0));
   return { ...app, api, putLike, likeButton };
 }
 
