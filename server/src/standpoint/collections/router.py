@@ -24,7 +24,7 @@ router = APIRouter(tags=["collections"])
 async def list_collections(
     filters: Annotated[CollectionFilters, Query()], session: Session, viewer_id: ViewerId
 ) -> Page[CollectionSummary]:
-    """Newest first. With `q`, matches at the start of the title come first, each group alphabetical."""
+    """Newest first. With `q`, alphabetical, with matches at the start of the title first."""
     return await listing.list_collections(session, filters, viewer_id)
 
 
