@@ -14,6 +14,7 @@ import { ToastHost } from './components/app/ToastHost';
 import { useDeviceSignals } from './hooks/app/useDeviceSignals';
 import { useIsDarkTheme } from './hooks/app/useIsDarkTheme';
 import { useStartup } from './hooks/app/useStartup';
+import { useReactionRefresh } from './hooks/reactions/useReactionRefresh';
 import { LocaleProvider } from './i18n/LocaleProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext, type Services } from './services/services';
@@ -29,6 +30,7 @@ function AppContent({ initialNavigationState }: Pick<AppProps, 'initialNavigatio
   const isDark = useIsDarkTheme();
   const isReady = useStartup();
   useDeviceSignals();
+  useReactionRefresh();
   if (!isReady) return null;
   return (
     <LocaleProvider>

@@ -1,4 +1,4 @@
-import { useReactionStore, writeReaction } from './reactionStore';
+import { releaseReactions, useReactionStore, writeReaction } from './reactionStore';
 
 const KEY = 'like:work-1';
 
@@ -56,5 +56,25 @@ describe('writeReaction', () => {
     await expect(tapRepeatedly(2, sendValue)).rejects.toThrow('offline');
 
     expect(getValue()).toBe(true);
+  });
+});
+
+describe('releaseReactions', () => {
+  const succeed = () => Promise.resolve();
+
+  it('lets refetched responses decide again', async () => {
+    await writeReaction(KEY, true, succeed);
+
+    await releaseReactions(succeed);
+
+    expect(getValue()).toBeUndefined();
+  });
+
+  it('keeps a value that was written during the refetch', async () => {
+    await writeReaction(KEY, true, succeed);
+
+    await releaseReactions(() => writeReaction(KEY, false, succeed));
+
+    expect(getValue()).toBe(false);
   });
 });

@@ -6,7 +6,7 @@ interface ReactionEntry {
 }
 
 /**
- * The likes and saves that the user changed since the app started. An entry overrides the value in
+ * The likes and saves that the user changed on this device. An entry overrides the value in
  * every cached response, so that all screens agree without a refetch.
  */
 export const useReactionStore = create<Record<string, ReactionEntry | undefined>>()(() => ({}));
@@ -37,5 +37,17 @@ export async function writeReaction(
     } while ((getEntry(key).isActive ?? isActive) !== confirmedValue);
   } finally {
     useReactionStore.setState({ [key]: { isActive: confirmedValue, isSending: false } });
+  }
+}
+
+/** Drops the confirmed entries once `refetchAll` has replaced the responses that they override. */
+export async function releaseReactions(refetchAll: () => Promise<unknown>): Promise<void> {
+  const confirmedEntries = Object.entries(useReactionStore.getState()).filter(
+    ([, entry]) => entry?.isSending === false,
+  );
+  if (confirmedEntries.length === 0) return;
+  await refetchAll();
+  for (const [key, entry] of confirmedEntries) {
+    if (getEntry(key) === entry) useReactionStore.setState({ [key]: undefined });
   }
 }
