@@ -3,6 +3,7 @@ import { createApiError, createPage, FakeApi } from '@dev/testing/FakeApi';
 import { createMediaDetail, createPickedFile } from '@dev/testing/factories/media';
 import { getCurrentRoute, renderApp } from '@dev/testing/renderApp';
 import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import type { Account } from '@/api/accounts';
 import { useAccountStore } from '@/stores/accountStore';
@@ -58,7 +59,11 @@ describe('settings', () => {
     fireEvent(screen.getByLabelText('Likes and saves'), 'valueChange', false);
 
     await screen.findByText(/Can’t reach Standpoint/);
-    await waitFor(() => expect(screen.getByLabelText('Likes and saves')).toBeChecked());
+    // `toBeChecked` does not recognise Android's host switch.
+    const valueProp = Platform.OS === 'android' ? 'on' : 'value';
+    await waitFor(() =>
+      expect(screen.getByLabelText('Likes and saves')).toHaveProp(valueProp, true),
+    );
   });
 
   it('changes the language of the app and of the account', async () => {
