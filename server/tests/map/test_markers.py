@@ -81,11 +81,12 @@ async def test_sampling_starts_above_500(client, database, spot_count, expected_
     assert (len(markers["items"]), markers["isTruncated"]) == expected_result
 
 
-async def test_lone_remote_spots_survive_truncation(client, database):
+@pytest.mark.parametrize("types", [[], ["urban", "nature"]])
+async def test_lone_remote_spots_survive_truncation(client, database, types):
     remote_positions = {(-27.1, -109.3), (78.2, 15.6), (-44.7, 169.1)}
     await create_spots_at(database, [*LONDON_POSITIONS, *remote_positions])
 
-    assert remote_positions <= await list_positions(client)
+    assert remote_positions <= await list_positions(client, type=types)
 
 
 async def test_truncated_markers_cover_the_whole_box(client, database):

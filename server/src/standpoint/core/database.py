@@ -23,7 +23,8 @@ def create_engine(database_url: str) -> AsyncEngine:
         # Parameters hold users' text and must not reach the logs through an exception.
         hide_parameters=True,
         # JIT compilation costs more than any of this server's short queries.
-        connect_args={"server_settings": {"jit": "off"}},
+        # The default page cost models a spinning disk, and prefers sorting to an ordered index.
+        connect_args={"server_settings": {"jit": "off", "random_page_cost": "1.1"}},
     )
 
 

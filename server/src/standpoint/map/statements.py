@@ -9,7 +9,6 @@ from sqlalchemy import (
     Integer,
     SQLColumnExpression,
     and_,
-    any_,
     bindparam,
     case,
     func,
@@ -18,10 +17,16 @@ from sqlalchemy import (
     select,
     true,
 )
+from sqlalchemy.sql.selectable import LateralFromClause
 
 from standpoint.dynamics.models import Dynamic, DynamicCategory
 from standpoint.search.distance import CELLS
-from standpoint.search.filters import TYPES, ParameterNames, Statement, list_filter_conditions
+from standpoint.search.filters import (
+    REQUESTED_TYPES,
+    ParameterNames,
+    Statement,
+    list_filter_conditions,
+)
 from standpoint.spots.index_models import SpotPosition
 from standpoint.users.viewer import VIEWER_ID
 from standpoint.users.visibility import match_visible
@@ -46,31 +51,44 @@ def match_box(
     return and_(lat.between(SOUTH, NORTH), is_in_longitudes)
 
 
-def select_cell_spots(cells: FromClause, names: ParameterNames, has_type_filter: bool) -> Statement:
-    """Select the spots that lie both in the box and in the current row of `cells`."""
-    statement = select(
-        SpotPosition.spot_id, SpotPosition.lat, SpotPosition.lng, SpotPosition.type
-    ).where(
-        SpotPosition.geohash >= cells.c.first_geohash,
-        SpotPosition.geohash < cells.c.first_geohash + bindparam("cell_range_length"),
-        match_box(SpotPosition.lat, SpotPosition.lng),
-        *list_filter_conditions(SpotPosition, names),
+def select_cell_spots(
+    cells: FromClause, limit: ColumnElement[int], names: ParameterNames, has_type_filter: bool
+) -> LateralFromClause:
+    """Select the first spots, by geohash, that lie in the box and the current row of `cells`."""
+    columns = (SpotPosition.spot_id, SpotPosition.lat, SpotPosition.lng, SpotPosition.type)
+    statement = (
+        select(*columns, SpotPosition.geohash)
+        .where(
+            SpotPosition.geohash >= cells.c.first_geohash,
+            SpotPosition.geohash < cells.c.first_geohash + bindparam("cell_range_length"),
+            match_box(SpotPosition.lat, SpotPosition.lng),
+            *list_filter_conditions(SpotPosition, names),
+        )
+        .correlate_except(SpotPosition)
+        .order_by(SpotPosition.geohash)
+        .limit(limit)
     )
-    return statement.where(SpotPosition.type == any_(TYPES)) if has_type_filter else statement
+    if not has_type_filter:
+        return statement.lateral()
+    spots = statement.where(SpotPosition.type == REQUESTED_TYPES.c.type).lateral()
+    merged_spots = select(spots).join_from(REQUESTED_TYPES, spots, true())
+    return merged_spots.order_by(spots.c.geohash).limit(limit).lateral()
+
+
+def select_marker_columns(cells: FromClause, spots: LateralFromClause) -> Statement:
+    return select(spots.c["spot_id", "lat", "lng", "type"]).join_from(cells, spots, true())
 
 
 @cache
 def select_all_spots(names: ParameterNames, *, has_type_filter: bool) -> Statement:
-    spots = select_cell_spots(CELLS, names, has_type_filter).limit(PROBE_LIMIT).lateral()
-    return select(spots).join_from(CELLS, spots, true()).limit(PROBE_LIMIT)
+    spots = select_cell_spots(CELLS, PROBE_LIMIT, names, has_type_filter)
+    return select_marker_columns(CELLS, spots).limit(PROBE_LIMIT)
 
 
 @cache
 def select_sampled_spots(names: ParameterNames, *, has_type_filter: bool) -> Statement:
-    """Share `spot_limit` equally among the cells that hold a spot, taking each in index order."""
-    first_spot = (
-        select_cell_spots(CELLS, names, has_type_filter).limit(literal_column("1")).lateral()
-    )
+    """Share `spot_limit` equally among the cells that hold a spot."""
+    first_spot = select_cell_spots(CELLS, literal_column("1"), names, has_type_filter)
     occupied_cells = (
         select(CELLS.c.first_geohash, func.count().over().label("cell_count"))
         .join_from(CELLS, first_spot, true())
@@ -78,8 +96,8 @@ def select_sampled_spots(names: ParameterNames, *, has_type_filter: bool) -> Sta
     )
     share = bindparam("spot_limit", type_=Integer) // occupied_cells.c.cell_count
     cell_limit = case(*((share >= size, size) for size in CELL_SAMPLE_SIZES), else_=1)
-    spots = select_cell_spots(occupied_cells, names, has_type_filter).limit(cell_limit).lateral()
-    return select(spots).join_from(occupied_cells, spots, true())
+    spots = select_cell_spots(occupied_cells, cell_limit, names, has_type_filter)
+    return select_marker_columns(occupied_cells, spots)
 
 
 @cache

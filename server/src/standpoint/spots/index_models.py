@@ -57,14 +57,17 @@ def create_geohash_index(*filter_columns: str) -> Index:
     )
 
 
-def create_distance_index(name: str, *filter_columns: str) -> Index:
+def create_distance_index(*filter_columns: str) -> Index:
+    # The planner's GiST costs ignore column order. Only a query that filters by the first column
+    # implies this predicate, which keeps other queries from scanning the whole index.
+    conditions = [IS_ACTIVE.text, *(f"{name} IS NOT NULL" for name in filter_columns[:1])]
     return Index(
-        f"ix_spot_positions_{name}",
+        "_".join(["ix_spot_positions", *filter_columns, "distance"]),
         *filter_columns,
         text(UNIT_VECTOR_SQL),
         postgresql_using="gist",
         postgresql_include=["lat", "lng", "spot_id", "author_id"],
-        postgresql_where=IS_ACTIVE,
+        postgresql_where=text(" AND ".join(conditions)),
     )
 
 
@@ -78,9 +81,10 @@ class SpotPosition(SpotFilterColumns, Base):
         create_geohash_index("country_code"),
         create_geohash_index("country_code", "type"),
         create_geohash_index("region"),
-        create_distance_index("nearest", "type"),
-        create_distance_index("nearest_in_country", "country_code", "type"),
-        create_distance_index("nearest_in_region", "region", "country_code", "type"),
+        create_distance_index(),
+        create_distance_index("type"),
+        create_distance_index("country_code", "type"),
+        create_distance_index("region", "country_code", "type"),
         Index(None, "author_id", postgresql_include=["type", "status", "lat", "lng", "spot_id"]),
     )
 
