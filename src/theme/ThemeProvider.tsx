@@ -1,5 +1,6 @@
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { vars } from 'nativewind';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
@@ -10,6 +11,10 @@ export function ThemeProvider({ isDark, children }: { isDark: boolean; children:
   const theme = isDark ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   const cssVariables = useMemo(() => vars(theme.colors), [theme]);
+
+  // The window behind the screens shows during transitions and keyboard animations.
+  useEffect(() => void setBackgroundColorAsync(theme.colors.background), [theme]);
+
   return (
     <ThemeContext value={theme}>
       <PaperThemeProvider theme={paperTheme}>

@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { Button } from '@/components/ui/Button';
@@ -14,6 +15,12 @@ function closeConfirmation(): void {
 export function ConfirmationHost() {
   const { t } = useTranslation();
   const confirmation = useFeedbackStore((state) => state.confirmation);
+
+  useEffect(() => {
+    // The keyboard would cover the dialog's buttons.
+    if (confirmation) Keyboard.dismiss();
+  }, [confirmation]);
+
   if (!confirmation) return null;
   return (
     <Dialog visible onDismiss={closeConfirmation} style={{ borderRadius: radii.sheet }}>

@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { useTabBarOffset } from '@/hooks/common/useBottomClearance';
@@ -8,7 +11,15 @@ const TOAST_DURATION_MS = 4000;
 
 export function ToastHost() {
   const toast = useFeedbackStore((state) => state.toast);
-  const paddingBottom = useTabBarOffset() + TAB_BAR_HEIGHT;
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  // Clears the tab bar, or the button that stays above the keyboard.
+  const paddingBottom = useTabBarOffset() + TAB_BAR_HEIGHT + keyboardHeight;
+
+  useEffect(() => {
+    // The snackbar is a live region, which iOS does not have.
+    if (toast && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text);
+  }, [toast]);
+
   if (!toast) return null;
   return (
     <Snackbar
