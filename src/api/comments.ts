@@ -8,7 +8,8 @@ export type Comment = Schemas['CommentDetail'];
 export type CommentTarget = Pick<Comment, 'targetType' | 'targetId'>;
 
 export const commentKeys = {
-  target: ({ targetId }: CommentTarget) => ['comments', targetId] as const,
+  all: ['comments'] as const,
+  target: ({ targetId }: CommentTarget) => [...commentKeys.all, targetId] as const,
   list: (target: CommentTarget) => [...commentKeys.target(target), 'list'] as const,
   replies: (parent: Comment) => [...commentKeys.target(parent), 'replies', parent.id] as const,
 };
