@@ -26,7 +26,7 @@ export function Photo({ uri, blurhash, contentFit = 'cover', label = '' }: Photo
       placeholderContentFit={contentFit}
       contentFit={contentFit}
       transition={isMotionReduced ? 0 : FADE_DURATION_MS}
-      alt={label}
+      accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
     />
   );
