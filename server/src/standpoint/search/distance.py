@@ -8,14 +8,19 @@ from uuid import UUID
 from pydantic import Field, TypeAdapter
 from sqlalchemy import (
     BigInteger,
+    ColumnElement,
     Float,
+    Text,
     Uuid,
+    and_,
+    any_,
     bindparam,
     func,
     literal_column,
     select,
     true,
     tuple_,
+    union_all,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -24,6 +29,7 @@ from standpoint.core.errors import InvalidFieldError
 from standpoint.core.pagination import decode_cursor
 from standpoint.search.filters import (
     REQUESTED_TYPES,
+    TYPES,
     ParameterNames,
     Statement,
     create_parameters,
@@ -61,11 +67,23 @@ def convert_chord_to_metres(chord_length: float) -> float:
     return round(2 * EARTH_RADIUS_M * math.asin(min(chord_length / 2, 1)), 1)
 
 
+def list_type_branches(names: ParameterNames, has_type_filter: bool) -> list[ColumnElement[bool]]:
+    """Return the type condition of each index scan."""
+    if not has_type_filter:
+        return [true()]
+    if names & {"region", "author_id"}:
+        return [SpotPosition.type == any_(TYPES)]
+    # A partial index needs its type as a literal. PostgreSQL skips the unrequested branches.
+    literals = [literal_column(f"'{spot_type}'", Text) for spot_type in SpotType]
+    return [
+        and_(SpotPosition.type == literal, literal.in_(select(REQUESTED_TYPES.c.type)))
+        for literal in literals
+    ]
+
+
 @cache
 def select_nearest(names: ParameterNames, *, has_type_filter: bool) -> Statement:
     conditions = list_filter_conditions(SpotPosition, names)
-    if has_type_filter:
-        conditions.append(SpotPosition.type == REQUESTED_TYPES.c.type)
     if "last_id" in names:
         last_key = tuple_(
             bindparam("last_chord_length", type_=Float), bindparam("last_id", type_=Uuid)
@@ -73,15 +91,14 @@ def select_nearest(names: ParameterNames, *, has_type_filter: bool) -> Statement
         conditions.append(tuple_(CHORD_LENGTH, SpotPosition.spot_id) > last_key)
     # A second sort column would keep PostgreSQL 15 from using the index, so ties are kept
     # here and ordered outside.
-    nearest = (
+    branch = (
         select(CHORD_LENGTH.label("chord_length"), SpotPosition.spot_id)
         .where(*conditions)
         .order_by(CHORD_LENGTH)
         .fetch(HIT_LIMIT, with_ties=True)
-        .lateral()
     )
-    statement = select(nearest).order_by(*nearest.c).limit(HIT_LIMIT)
-    return statement.join_from(REQUESTED_TYPES, nearest, true()) if has_type_filter else statement
+    nearest = union_all(*map(branch.where, list_type_branches(names, has_type_filter))).subquery()
+    return select(nearest).order_by(*nearest.c).limit(HIT_LIMIT)
 
 
 @cache

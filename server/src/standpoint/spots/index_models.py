@@ -1,5 +1,6 @@
 """Tables derived from `spots` for search, the map and counts. `indexing` keeps them in step."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Index, SmallInteger, Text, text
@@ -57,17 +58,16 @@ def create_geohash_index(*filter_columns: str) -> Index:
     )
 
 
-def create_distance_index(*filter_columns: str) -> Index:
-    # The planner's GiST costs ignore column order. Only a query that filters by the first column
-    # implies this predicate, which keeps other queries from scanning the whole index.
-    conditions = [IS_ACTIVE.text, *(f"{name} IS NOT NULL" for name in filter_columns[:1])]
+def create_distance_index(
+    name: str, *key_columns: str, where: str = "true", include: Sequence[str] = ()
+) -> Index:
     return Index(
-        "_".join(["ix_spot_positions", *filter_columns, "distance"]),
-        *filter_columns,
+        f"ix_spot_positions_nearest{name}",
+        *key_columns,
         text(UNIT_VECTOR_SQL),
         postgresql_using="gist",
-        postgresql_include=["lat", "lng", "spot_id", "author_id"],
-        postgresql_where=text(" AND ".join(conditions)),
+        postgresql_include=["lat", "lng", "spot_id", "author_id", *include],
+        postgresql_where=text(f"{IS_ACTIVE.text} AND {where}"),
     )
 
 
@@ -81,10 +81,21 @@ class SpotPosition(SpotFilterColumns, Base):
         create_geohash_index("country_code"),
         create_geohash_index("country_code", "type"),
         create_geohash_index("region"),
-        create_distance_index(),
-        create_distance_index("type"),
-        create_distance_index("country_code", "type"),
-        create_distance_index("region", "country_code", "type"),
+        create_distance_index("_in_world"),
+        # A scan of one partial index reads a quarter of the pages that a key column would need.
+        *(create_distance_index(f"_{name}", where=f"type = '{name}'") for name in SpotType),
+        # GiST cost estimates ignore column order. Only a query that filters by a column implies
+        # IS NOT NULL, so these predicates keep other queries off the index.
+        create_distance_index("_in_country", "country_code", where="country_code IS NOT NULL"),
+        create_distance_index(
+            "_of_type_in_country",
+            "country_code",
+            "type",
+            where="country_code IS NOT NULL AND type IS NOT NULL",
+        ),
+        create_distance_index(
+            "_in_region", "region", where="region IS NOT NULL", include=["country_code", "type"]
+        ),
         Index(None, "author_id", postgresql_include=["type", "status", "lat", "lng", "spot_id"]),
     )
 
