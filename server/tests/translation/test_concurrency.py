@@ -2,9 +2,9 @@ import asyncio
 
 import pytest
 
+from standpoint.core.coalescing import RequestCoalescer
 from standpoint.core.errors import UnavailableError
 from standpoint.spots.service import erase_spots_of_author
-from standpoint.translation.coalescing import RequestCoalescer
 from standpoint.translation.provider import FailureCode
 from tests.factories.spots import change_spot
 from tests.factories.users import create_user

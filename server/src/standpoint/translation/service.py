@@ -6,11 +6,11 @@ import structlog
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from standpoint.core.coalescing import RequestCoalescer
 from standpoint.core.database import Database
 from standpoint.core.errors import InvalidFieldError, UnavailableError
 from standpoint.spots.models import Spot
 from standpoint.spots.service import set_translated_names
-from standpoint.translation.coalescing import RequestCoalescer
 from standpoint.translation.languages import (
     find_supported_pair,
     is_same_language,
