@@ -39,6 +39,7 @@ from standpoint.search.hits import HIT_LIMIT, Hit
 from standpoint.search.schemas import NearbyQuery, SpotListQuery
 from standpoint.spots.geohash_grid import EARTH_RADIUS_M, choose_grid, enclose_circle
 from standpoint.spots.index_models import UNIT_VECTOR_SQL, SpotPosition
+from standpoint.spots.models import SpotType
 
 NEARBY_LIMIT = 10
 NEARBY_CELL_COUNT = 36
