@@ -1,0 +1,40 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+import { useFormatters } from '@/hooks/common/useFormatters';
+import type { LightPlan } from '@/hooks/light/useLightPlan';
+
+import { CalendarSheet } from './CalendarSheet';
+
+export function DateChip({ plan }: { plan: LightPlan }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = formatDate(plan.date, { day: 'numeric', month: 'short', timeZone: 'UTC' });
+
+  function selectDate(date: number): void {
+    plan.selectDate(date === plan.today ? null : date);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <Chip
+        label={label}
+        accessibilityLabel={t('light.calendar.open', { date: label })}
+        trailingIcon={ChevronDown}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <CalendarSheet
+          selectedDate={plan.date}
+          today={plan.today}
+          onSelect={selectDate}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
