@@ -4,7 +4,7 @@ import pytest
 
 from standpoint.users.models import UserRole
 from tests.factories.spots import create_spot
-from tests.factories.users import create_user
+from tests.factories.users import create_block, create_user
 from tests.factories.works import create_work
 
 
@@ -176,3 +176,11 @@ async def test_works_of_a_deleted_spot_remain_unlinked(client, database, sign_in
     await client.delete(f"/spots/{spot.id}", headers=await sign_in(author))
 
     assert (await client.get(f"/works/{work.id}")).json()["spot"] is None
+
+
+async def test_user_whom_the_author_blocked_cannot_edit(database, author, user, edit):
+    await create_block(database, author, user)
+
+    response = await edit(transport="Tube")
+
+    assert (response.status_code, response.json()["code"]) == (403, "edit_not_allowed")

@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from tests.factories.media import create_media
 from tests.factories.spots import create_spot
 from tests.factories.users import create_user
 from tests.factories.works import create_work
@@ -85,3 +86,22 @@ async def test_likes_and_edits_do_not_deadlock_with_a_spot_edit(client, headers,
     )
 
     assert [response.status_code for response in responses] == [200] * 3
+
+
+async def test_replaced_media_becomes_the_work_and_the_spot_cover(
+    client, database, user, work, patch_work
+):
+    media_ids = [str((await create_media(database, user)).id) for _ in range(2)]
+
+    detail = (await patch_work(mediaIds=media_ids)).json()
+
+    assert [media["id"] for media in detail["media"]] == media_ids
+    assert (await client.get(f"/spots/{work.spot_id}")).json()["cover"]["id"] == media_ids[0]
+
+
+async def test_media_of_another_user_cannot_replace_the_media(database, patch_work):
+    media = await create_media(database, await create_user(database))
+
+    response = await patch_work(mediaIds=[str(media.id)])
+
+    assert response.json()["fields"] == {"mediaIds": "unknown_media"}

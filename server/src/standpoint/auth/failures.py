@@ -4,12 +4,13 @@ import math
 from datetime import timedelta
 from typing import NoReturn
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standpoint.auth.models import AuthFailure
 from standpoint.core.clock import get_current_time
 from standpoint.core.errors import InvalidFieldError, RateLimitedError
+from standpoint.core.locks import acquire_advisory_lock
 
 MAX_FAILURES_PER_WINDOW = 10
 FAILURE_WINDOW = timedelta(hours=1)
@@ -18,7 +19,7 @@ FAILURE_WINDOW = timedelta(hours=1)
 async def lock_addresses(session: AsyncSession, *emails: str) -> None:
     """Serialise attempts on `emails` until the transaction ends. Sorting prevents a deadlock."""
     for email in sorted(emails):
-        await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0))))
+        await acquire_advisory_lock(session, email)
 
 
 async def begin_attempt(session: AsyncSession, email: str) -> None:

@@ -3,8 +3,7 @@
 from dataclasses import dataclass
 
 from standpoint.auth.models import CodePurpose
-
-DEFAULT_LANGUAGE = "en"
+from standpoint.core.languages import select_texts
 
 
 @dataclass(frozen=True)
@@ -77,7 +76,7 @@ TEXTS_BY_LANGUAGE = {
 def format_code_mail(
     code: str, purpose: CodePurpose, lifetime_minutes: int, language: str
 ) -> tuple[str, str]:
-    """Return the subject and the body. A `language` without texts falls back to English."""
-    texts = TEXTS_BY_LANGUAGE.get(language.partition("-")[0], TEXTS_BY_LANGUAGE[DEFAULT_LANGUAGE])
+    """Return the subject and the body."""
+    texts = select_texts(TEXTS_BY_LANGUAGE, language)
     footer = texts.footer.format(minutes=lifetime_minutes)
     return texts.subject.format(code=code), f"{texts.instructions[purpose]}\n\n{code}\n\n{footer}\n"

@@ -2,7 +2,6 @@ from fastapi import APIRouter
 
 from standpoint.auth import service
 from standpoint.auth.dependencies import SIGN_IN_LIMIT, Codes, CurrentAuthentication, CurrentUser
-from standpoint.auth.mail_texts import DEFAULT_LANGUAGE
 from standpoint.auth.models import CodePurpose
 from standpoint.auth.schemas import (
     CodeSignIn,
@@ -15,6 +14,7 @@ from standpoint.auth.schemas import (
 )
 from standpoint.auth.tokens import issue_token
 from standpoint.core.dependencies import AppSettings, Session
+from standpoint.core.languages import DEFAULT_LANGUAGE
 from standpoint.users.schemas import Account
 
 router = APIRouter(tags=["auth"])

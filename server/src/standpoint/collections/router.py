@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, status
+from fastapi import APIRouter, Query
 
 from standpoint.auth.dependencies import CurrentUser, ViewerId
 from standpoint.collections import listing, queries, service
@@ -28,7 +28,7 @@ async def list_collections(
     return await listing.list_collections(session, filters, viewer_id)
 
 
-@router.post("/collections", status_code=status.HTTP_201_CREATED)
+@router.post("/collections", status_code=201)
 async def create_collection(
     body: CollectionCreate, session: Session, user: CurrentUser
 ) -> CollectionDetail:
@@ -51,21 +51,19 @@ async def update_collection(
     return await queries.get_collection_detail(session, collection_id, user.id)
 
 
-@router.delete("/collections/{collection_id}", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/collections/{collection_id}", status_code=204)
 async def delete_collection(collection_id: UUID, session: Session, user: CurrentUser) -> None:
     await service.delete_collection(session, collection_id, user.id)
 
 
-@router.put("/collections/{collection_id}/items/{item_id}", status_code=status.HTTP_204_NO_CONTENT)
+@router.put("/collections/{collection_id}/items/{item_id}", status_code=204)
 async def add_collection_item(
     collection_id: UUID, item_id: UUID, session: Session, user: CurrentUser
 ) -> None:
     await service.add_item(session, collection_id, user.id, item_id)
 
 
-@router.delete(
-    "/collections/{collection_id}/items/{item_id}", status_code=status.HTTP_204_NO_CONTENT
-)
+@router.delete("/collections/{collection_id}/items/{item_id}", status_code=204)
 async def remove_collection_item(
     collection_id: UUID, item_id: UUID, session: Session, user: CurrentUser
 ) -> None:

@@ -6,14 +6,21 @@ from pydantic import AfterValidator, Field
 
 from standpoint.collections.models import MAX_ITEM_COUNT, ItemKind
 from standpoint.core.models import ContentStatus
-from standpoint.core.schemas import ApiModel, RequestModel, SearchQuery, constrain_text
+from standpoint.core.schemas import (
+    SINGLE_LINE,
+    VISIBLE_TEXT,
+    ApiModel,
+    RequestModel,
+    SearchQuery,
+    constrain_text,
+)
 from standpoint.media.schemas import MediaDetail
 from standpoint.spots.models import SpotType
 from standpoint.spots.schemas import SpotSummary
 from standpoint.users.schemas import UserSummary
 from standpoint.works.schemas import WorkSummary
 
-Title = Annotated[str, constrain_text(60, min_length=2)]
+Title = Annotated[str, constrain_text(60, min_length=2), VISIBLE_TEXT, SINGLE_LINE]
 Description = Annotated[str, constrain_text(500)]
 ItemIds = Annotated[
     list[UUID],
@@ -34,6 +41,7 @@ class CollectionSummary(ApiModel):
     """`thumbnails` are the first three items. `coverUrl` is the first photo among them."""
 
     id: UUID
+    owner_id: UUID
     owner: UserSummary
     title: str
     description: str

@@ -8,9 +8,11 @@ from standpoint.collections.items import replace_items
 from standpoint.collections.models import MAX_ITEM_COUNT, Collection, CollectionItem, CollectionTerm
 from standpoint.collections.queries import list_visible_item_ids, match_visible_collections
 from standpoint.collections.schemas import CollectionCreate, CollectionUpdate
-from standpoint.core.errors import ConflictError, ForbiddenError, NotFoundError
+from standpoint.core.errors import ConflictError, NotFoundError
 from standpoint.core.idempotency import find_repeated_create
+from standpoint.core.ownership import require_author
 from standpoint.core.search_text import list_search_terms
+from standpoint.core.targets import Target, TargetType
 
 
 async def create_collection(session: AsyncSession, owner_id: UUID, body: CollectionCreate) -> None:
@@ -88,10 +90,7 @@ async def _lock_own_collection(
     )
     if collection is None:
         raise NotFoundError("collection", collection_id)
-    if collection.owner_id != owner_id:
-        raise ForbiddenError(
-            "author_required", f"only the owner can change collection {collection_id}"
-        )
+    require_author(Target(TargetType.COLLECTION, collection_id), collection.owner_id, owner_id)
     return collection
 
 

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, status
+from fastapi import APIRouter, Query
 
 from standpoint.auth.dependencies import CurrentUser, ViewerId
 from standpoint.comments import queries, service
@@ -20,7 +20,7 @@ async def list_comments(
     return await queries.list_comments(session, query.target, viewer_id, query.cursor)
 
 
-@router.post("/comments", status_code=status.HTTP_201_CREATED)
+@router.post("/comments", status_code=201)
 async def create_comment(body: CommentCreate, session: Session, user: CurrentUser) -> CommentDetail:
     await service.create_comment(session, user.id, body)
     return await queries.get_comment_detail(session, body.id, user.id)
@@ -34,7 +34,7 @@ async def list_replies(
     return await queries.list_replies(session, comment_id, viewer_id, cursor)
 
 
-@router.delete("/comments/{comment_id}", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/comments/{comment_id}", status_code=204)
 async def delete_comment(comment_id: UUID, session: Session, user: CurrentUser) -> None:
     """Also deletes the comment's replies."""
     await service.delete_comment(session, user.id, comment_id)

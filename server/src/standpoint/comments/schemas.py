@@ -7,7 +7,7 @@ from pydantic import Field
 
 from standpoint.core.models import ContentStatus
 from standpoint.core.pagination import Page
-from standpoint.core.schemas import ApiModel, RequestModel, constrain_text
+from standpoint.core.schemas import VISIBLE_TEXT, ApiModel, RequestModel, constrain_text
 from standpoint.core.targets import Target, TargetType
 from standpoint.users.schemas import UserSummary
 
@@ -36,7 +36,7 @@ class CommentListQuery(CommentTarget):
 
 class CommentCreate(CommentTarget, RequestModel):
     id: UUID = Field(default_factory=uuid4)
-    body: Annotated[str, constrain_text(MAX_BODY_LENGTH, min_length=1)]
+    body: Annotated[str, constrain_text(MAX_BODY_LENGTH, min_length=1), VISIBLE_TEXT]
     parent_id: UUID | None = Field(
         None, description="The comment to reply to. A reply to a reply joins the same parent."
     )
@@ -45,6 +45,7 @@ class CommentCreate(CommentTarget, RequestModel):
 class CommentDetail(CommentTarget):
     id: UUID
     parent_id: UUID | None
+    author_id: UUID
     author: UserSummary
     body: str
     reply_count: int = 0

@@ -7,9 +7,10 @@ from standpoint.comments.counters import lock_targets, recount_comments
 from standpoint.comments.models import COMMENTABLE_TYPES, Comment
 from standpoint.comments.schemas import CommentCreate
 from standpoint.content.queries import get_visible_target
-from standpoint.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
+from standpoint.core.errors import InvalidFieldError, NotFoundError
 from standpoint.core.idempotency import find_repeated_create
 from standpoint.core.models import ContentStatus
+from standpoint.core.ownership import require_author
 from standpoint.core.targets import Target, TargetType
 from standpoint.notifications.models import NotificationCode
 from standpoint.notifications.service import create_notification
@@ -68,8 +69,7 @@ async def delete_comment(session: AsyncSession, user_id: UUID, comment_id: UUID)
     comment = await session.get(Comment, comment_id)
     if comment is None:
         raise NotFoundError("comment", comment_id)
-    if comment.author_id != user_id:
-        raise ForbiddenError("author_required", f"only the author can delete comment {comment_id}")
+    require_author(Target(TargetType.COMMENT, comment_id), comment.author_id, user_id)
     await lock_targets(session, comment.target_type, [comment.target_id])
     await session.execute(delete(Comment).where(Comment.id == comment_id))
     await recount_comments(session, comment.target_type, [comment.target_id])

@@ -3,11 +3,11 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from standpoint.core.errors import ConflictError
+from standpoint.core.locks import acquire_advisory_lock
 from standpoint.core.models import Base
 
 Row = TypeVar("Row", bound=Base)
@@ -24,7 +24,7 @@ async def find_repeated_create(
 
     Holds a lock on `row_id` until the transaction ends, so a concurrent retry waits for it.
     """
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(str(row_id), 0))))
+    await acquire_advisory_lock(session, str(row_id))
     row = await session.get(model, row_id)
     if row is not None and getattr(row, author_column.key) != author_id:
         raise ConflictError("id_conflict", f"id {row_id} belongs to another user's resource")

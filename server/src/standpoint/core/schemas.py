@@ -2,8 +2,13 @@
 
 from typing import Annotated
 
-from pydantic import BaseModel, ConfigDict, Field, StringConstraints
+import regex
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticCustomError
+
+# U+2800, the blank Braille pattern, is a symbol that draws nothing.
+VISIBLE_CHARACTER = regex.compile(r"[^\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]")
 
 
 class ApiModel(BaseModel):
@@ -33,6 +38,19 @@ def constrain_text(max_length: int, min_length: int = 0) -> StringConstraints:
         strip_whitespace=True, min_length=min_length, max_length=max_length, pattern=r"^[^\x00]*$"
     )
 
+
+def require_visible_character(text: str) -> str:
+    if not VISIBLE_CHARACTER.search(text):
+        raise PydanticCustomError("blank_text", "must contain a visible character")
+    return text
+
+
+def collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())
+
+
+VISIBLE_TEXT = AfterValidator(require_visible_character)
+SINGLE_LINE = AfterValidator(collapse_whitespace)
 
 Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
 Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]

@@ -9,7 +9,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standpoint.core.errors import InvalidFieldError
-from standpoint.media.models import Media, MediaPurpose
+from standpoint.media.models import Media, MediaKind, MediaPurpose
 from standpoint.media.processing import process_media_file
 from standpoint.media.store import MediaStore, delete_media_files, put_media_files
 
@@ -45,6 +45,9 @@ async def get_owned_media(
     field_name: str,
 ) -> list[Media]:
     """Return the uploads in the order of `media_ids`, locked against the cleanup task."""
+    if len(set(media_ids)) < len(media_ids):
+        message = f"{field_name} must not repeat an id"
+        raise InvalidFieldError(field_name, "duplicate_media", message)
     rows = await session.scalars(
         select(Media)
         .where(Media.id.in_(media_ids), Media.owner_id == owner_id, Media.purpose == purpose)
@@ -56,6 +59,17 @@ async def get_owned_media(
             message = f"{field_name}: {media_id} is not a {purpose} upload of the current user"
             raise InvalidFieldError(field_name, "unknown_media", message)
     return [media_by_id[media_id] for media_id in media_ids]
+
+
+async def validate_owned_images(
+    session: AsyncSession, owner_id: UUID, media_ids: Sequence[UUID], field_name: str
+) -> None:
+    """Raise `InvalidFieldError` unless each id names a public image of `owner_id`."""
+    uploads = await get_owned_media(session, owner_id, media_ids, MediaPurpose.PUBLIC, field_name)
+    for media in uploads:
+        if media.kind != MediaKind.IMAGE:
+            message = f"{field_name} must name images, got {media.kind} {media.id}"
+            raise InvalidFieldError(field_name, "image_required", message)
 
 
 async def delete_media_of_owner(session: AsyncSession, store: MediaStore, owner_id: UUID) -> None:

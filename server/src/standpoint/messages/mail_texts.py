@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from standpoint.auth.mail_texts import DEFAULT_LANGUAGE
+from standpoint.core.languages import select_texts
 
 
 @dataclass(frozen=True)
@@ -42,6 +42,6 @@ TEXTS_BY_LANGUAGE = {
 
 def format_unread_mail(sender_counts: Sequence[tuple[str, int]], language: str) -> tuple[str, str]:
     """Return the subject and the body, from each sender's name and unread count."""
-    texts = TEXTS_BY_LANGUAGE.get(language.partition("-")[0], TEXTS_BY_LANGUAGE[DEFAULT_LANGUAGE])
+    texts = select_texts(TEXTS_BY_LANGUAGE, language)
     lines = "\n".join(f"- {name} ({unread_count})" for name, unread_count in sender_counts)
     return texts.subject, f"{texts.introduction}\n\n{lines}\n\n{texts.footer}\n"

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from pydantic import SecretStr, TypeAdapter
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, func, or_, select
+from sqlalchemy import Select, and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -17,8 +17,9 @@ from standpoint.media.models import Media
 from standpoint.media.signing import build_private_media_detail
 from standpoint.messages.models import Message, Thread, ThreadMember
 from standpoint.messages.schemas import MessageDetail, Sequence, ThreadDetail
-from standpoint.users.models import Block, User
+from standpoint.users.models import User
 from standpoint.users.schemas import UserSummary
+from standpoint.users.visibility import match_block
 
 MESSAGE_SORT_KEY = TypeAdapter(tuple[Sequence])
 
@@ -26,14 +27,6 @@ PeerMember = aliased(ThreadMember, name="peer_member")
 IS_PEER_MEMBER = and_(
     PeerMember.thread_id == ThreadMember.thread_id, PeerMember.user_id != ThreadMember.user_id
 )
-
-
-def match_block(
-    blocker_id: UUID | SQLColumnExpression[UUID], blocked_id: UUID | SQLColumnExpression[UUID]
-) -> ColumnElement[bool]:
-    return (
-        select(Block).where(Block.blocker_id == blocker_id, Block.blocked_id == blocked_id).exists()
-    )
 
 
 async def has_block_between(session: AsyncSession, user_id: UUID, peer_id: UUID) -> bool:

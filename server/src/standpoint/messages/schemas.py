@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from pydantic import Field, model_validator
 
-from standpoint.core.schemas import ApiModel, RequestModel, constrain_text
+from standpoint.core.schemas import VISIBLE_TEXT, ApiModel, RequestModel, constrain_text
 from standpoint.media.schemas import MediaDetail
 from standpoint.users.schemas import UserSummary
 
@@ -35,7 +35,7 @@ class ThreadDetail(ApiModel):
 
 class MessageCreate(RequestModel):
     id: UUID = Field(default_factory=uuid4)
-    text: Annotated[str, constrain_text(MAX_TEXT_LENGTH, min_length=1)] | None = None
+    text: Annotated[str, constrain_text(MAX_TEXT_LENGTH, min_length=1), VISIBLE_TEXT] | None = None
     image_id: UUID | None = None
 
     @model_validator(mode="after")

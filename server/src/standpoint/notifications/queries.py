@@ -68,9 +68,11 @@ def build_notification_detail(
     target = comment.target if comment else notification.target
     return NotificationDetail(
         id=notification.id,
+        user_id=notification.user_id,
         kind=notification.kind,
         code=notification.code,
         params=notification.params,
+        actor_id=notification.actor_id,
         actor=UserSummary.model_validate(actor) if actor else None,
         target_type=target.type if target else None,
         target_id=target.id if target else None,

@@ -17,9 +17,11 @@ class NotificationDetail(ApiModel):
     """The app renders the text from `code`. A comment's target is the content that it is on."""
 
     id: UUID
+    user_id: UUID
     kind: NotificationKind
     code: NotificationCode
     params: NotificationParams
+    actor_id: UUID | None
     actor: UserSummary | None
     target_type: TargetType | None
     target_id: UUID | None

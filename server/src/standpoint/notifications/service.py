@@ -15,7 +15,8 @@ from standpoint.notifications.models import (
     NotificationKind,
     NotificationParams,
 )
-from standpoint.users.models import Block, User
+from standpoint.users.models import User
+from standpoint.users.visibility import match_block
 
 KIND_BY_CODE = {
     NotificationCode.WORK_LIKED: NotificationKind.LIKE,
@@ -67,11 +68,8 @@ async def create_notification(
     if code in MODERATION_CODES:
         actor_id = None
     kind = KIND_BY_CODE[code]
-    has_blocked_actor = (
-        select(Block).where(Block.blocker_id == user_id, Block.blocked_id == actor_id).exists()
-    )
     is_enabled = await session.scalar(
-        select(PREFERENCE_BY_KIND[kind]).where(User.id == user_id, ~has_blocked_actor)
+        select(PREFERENCE_BY_KIND[kind]).where(User.id == user_id, ~match_block(user_id, actor_id))
     )
     if not is_enabled:
         return

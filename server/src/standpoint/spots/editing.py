@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from standpoint.core.errors import ConflictError, ForbiddenError, InvalidFieldError, NotFoundError
 from standpoint.core.idempotency import find_repeated_create
 from standpoint.core.models import ContentStatus
+from standpoint.core.ownership import require_author
 from standpoint.core.targets import Target, TargetType
 from standpoint.notifications.models import NotificationCode
 from standpoint.notifications.service import create_notification
@@ -17,6 +18,7 @@ from standpoint.spots.models import Spot
 from standpoint.spots.revision_models import FieldValues, SpotRevision
 from standpoint.spots.service import insert_spot, lock_spot, set_spot_status, update_spot
 from standpoint.users.models import User
+from standpoint.users.visibility import match_block
 
 POSITION_FIELDS = {"lat", "lng"}
 
@@ -29,6 +31,8 @@ async def create_spot(session: AsyncSession, author: User, body: SpotCreate) -> 
 
 async def edit_spot(session: AsyncSession, spot: Spot, editor_id: UUID, body: SpotUpdate) -> None:
     """Apply the fields of `body` that differ from `spot`, so a repeated request changes nothing."""
+    if await session.scalar(select(match_block(spot.author_id, editor_id))):
+        raise ForbiddenError("edit_not_allowed", f"user {editor_id} cannot edit spot {spot.id}")
     await lock_existing_spot(session, spot)
     if body.base_revision > spot.revision:
         message = f"baseRevision must be at most {spot.revision}, got {body.base_revision}"
@@ -85,8 +89,7 @@ async def revert_revision(
 
 async def delete_spot(session: AsyncSession, spot: Spot, user_id: UUID) -> None:
     """Leave a tombstone, which keeps the spot's revisions."""
-    if spot.author_id != user_id:
-        raise ForbiddenError("author_required", f"spot {spot.id} belongs to another user")
+    require_author(Target(TargetType.SPOT, spot.id), spot.author_id, user_id)
     await set_spot_status(session, spot, ContentStatus.DELETED)
 
 

@@ -2,11 +2,12 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
-import regex
-from pydantic import AfterValidator, Field
-from pydantic_core import MISSING, PydanticCustomError
+from pydantic import Field
+from pydantic_core import MISSING
 
 from standpoint.core.schemas import (
+    SINGLE_LINE,
+    VISIBLE_TEXT,
     ApiModel,
     CountryCode,
     LanguageCode,
@@ -22,14 +23,7 @@ from standpoint.users.schemas import UserSummary
 
 MAX_REVISION_NUMBER = 2**31 - 1
 
-
-def normalize_name(name: str) -> str:
-    if not regex.search(r"[\p{L}\p{N}\p{S}\p{P}]", name):
-        raise PydanticCustomError("blank_text", "name must contain a visible character")
-    return " ".join(name.split())
-
-
-Name = Annotated[str, constrain_text(80, min_length=2), AfterValidator(normalize_name)]
+Name = Annotated[str, constrain_text(80, min_length=2), VISIBLE_TEXT, SINGLE_LINE]
 Region = Annotated[str, constrain_text(MAX_REGION_LENGTH)]
 Description = Annotated[str, constrain_text(3000)]
 InfoText = Annotated[str, constrain_text(2000)]
@@ -82,7 +76,9 @@ class SpotRevisionDetail(ApiModel):
     """`editor` is null once that account is deleted."""
 
     id: UUID
+    spot_id: UUID
     number: int
+    editor_id: UUID | None
     editor: UserSummary | None
     changed_fields: list[str]
     before: FieldValues

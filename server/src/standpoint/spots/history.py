@@ -19,7 +19,9 @@ SORT_KEY = TypeAdapter(tuple[RevisionNumber])
 def convert_revision(revision: SpotRevision) -> SpotRevisionDetail:
     return SpotRevisionDetail(
         id=revision.id,
+        spot_id=revision.spot_id,
         number=revision.number,
+        editor_id=revision.editor_id,
         editor=UserSummary.model_validate(revision.editor) if revision.editor else None,
         changed_fields=sorted(map(to_camel, revision.after)),
         before={to_camel(name): value for name, value in revision.before.items()},

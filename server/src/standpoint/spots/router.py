@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter, status
+from fastapi import APIRouter
 
 from standpoint.auth.dependencies import CurrentModerator, CurrentUser, ViewerId
 from standpoint.collections.service import remove_spot_from_collections
@@ -25,7 +25,7 @@ async def get_spot(spot_id: UUID, session: Session, viewer_id: ViewerId) -> Spot
     return await queries.get_spot_detail(session, spot_id, viewer_id)
 
 
-@router.post("/spots", status_code=status.HTTP_201_CREATED)
+@router.post("/spots", status_code=201)
 async def create_spot(body: SpotCreate, session: Session, user: CurrentUser) -> SpotDetail:
     await editing.create_spot(session, user, body)
     return await queries.get_spot_detail(session, body.id, user.id)
@@ -35,14 +35,17 @@ async def create_spot(body: SpotCreate, session: Session, user: CurrentUser) -> 
 async def edit_spot(
     spot_id: UUID, body: SpotUpdate, session: Session, user: CurrentUser
 ) -> SpotDetail:
-    """Any user can edit. 409 names the fields that changed since `baseRevision`."""
+    """Open to any user whom the author has not blocked.
+
+    409 names the fields that changed since `baseRevision`.
+    """
     spot = await queries.get_visible_spot(session, spot_id, user.id)
     await editing.edit_spot(session, spot, user.id, body)
     await handle_spot_change(session, spot)
     return await queries.get_spot_detail(session, spot_id, user.id)
 
 
-@router.delete("/spots/{spot_id}", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/spots/{spot_id}", status_code=204)
 async def delete_spot(spot_id: UUID, session: Session, user: CurrentUser) -> None:
     spot = await queries.get_visible_spot(session, spot_id, user.id)
     await editing.delete_spot(session, spot, user.id)

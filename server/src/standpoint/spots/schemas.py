@@ -28,7 +28,9 @@ class SpotSummary(ApiModel):
 
 
 class SpotDetail(SpotSummary):
+    author_id: UUID
     author: UserSummary
+    geohash: str
     shooting_direction: int | None
     description: str
     transport: str

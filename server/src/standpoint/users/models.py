@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from standpoint.core.clock import get_current_time
+from standpoint.core.languages import DEFAULT_LANGUAGE
 from standpoint.core.media_urls import build_media_url
 from standpoint.core.models import Base, OptionalText, PrimaryKey, Timestamp, UserKey
 
@@ -29,7 +30,7 @@ class User(Base):
     role: Mapped[UserRole] = mapped_column(default=UserRole.USER)
     is_member: Mapped[bool] = mapped_column(default=False)
     member_until: Mapped[datetime | None]
-    language: Mapped[str] = mapped_column(default="en")
+    language: Mapped[str] = mapped_column(default=DEFAULT_LANGUAGE)
     notify_dm: Mapped[bool] = mapped_column(default=True)
     notify_comments: Mapped[bool] = mapped_column(default=True)
     notify_likes: Mapped[bool] = mapped_column(default=True)

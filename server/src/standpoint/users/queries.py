@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, SQLColumnExpression, exists, func, select
+from sqlalchemy import ScalarSelect, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standpoint.collections.models import Collection
@@ -10,7 +10,7 @@ from standpoint.core.pagination import Page, create_page, select_newest_page
 from standpoint.spots.models import Spot
 from standpoint.users.models import Block, User
 from standpoint.users.schemas import BlockedUser, UserProfile
-from standpoint.users.visibility import match_active
+from standpoint.users.visibility import match_active, match_block
 from standpoint.works.models import Work
 
 
@@ -28,7 +28,7 @@ async def get_user_profile(
         select_active_count(Spot.author_id, Spot.status, user_id),
         select_active_count(Work.author_id, Work.status, user_id),
         select_active_count(Collection.owner_id, Collection.status, user_id),
-        exists().where(Block.blocker_id == viewer_id, Block.blocked_id == user_id),
+        match_block(viewer_id, user_id),
     ).where(User.id == user_id)
     row = (await session.execute(statement)).one_or_none()
     if row is None:

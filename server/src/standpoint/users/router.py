@@ -4,10 +4,8 @@ from fastapi import APIRouter
 
 from standpoint.auth.dependencies import CurrentUser, ViewerId
 from standpoint.core.dependencies import Session
-from standpoint.core.errors import InvalidFieldError
 from standpoint.core.pagination import Page
-from standpoint.media.models import MediaKind, MediaPurpose
-from standpoint.media.service import get_owned_media
+from standpoint.media.service import validate_owned_images
 from standpoint.users import queries, service
 from standpoint.users.schemas import Account, AccountUpdate, BlockedUser, UserProfile
 
@@ -22,12 +20,7 @@ async def get_account(user: CurrentUser) -> Account:
 @router.patch("/me")
 async def update_account(body: AccountUpdate, user: CurrentUser, session: Session) -> Account:
     if body.avatar_media_id is not None:
-        [avatar] = await get_owned_media(
-            session, user.id, [body.avatar_media_id], MediaPurpose.PUBLIC, "avatarMediaId"
-        )
-        if avatar.kind != MediaKind.IMAGE:
-            message = f"avatarMediaId must name an image, got a {avatar.kind}"
-            raise InvalidFieldError("avatarMediaId", "image_required", message)
+        await validate_owned_images(session, user.id, [body.avatar_media_id], "avatarMediaId")
     service.update_account(user, body)
     return Account.model_validate(user)
 

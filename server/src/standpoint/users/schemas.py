@@ -6,29 +6,33 @@ import regex
 from pydantic import AfterValidator
 from pydantic_core import PydanticCustomError
 
-from standpoint.core.schemas import ApiModel, LanguageCode, RequestModel, constrain_text
+from standpoint.core.schemas import (
+    VISIBLE_TEXT,
+    ApiModel,
+    LanguageCode,
+    RequestModel,
+    constrain_text,
+)
 from standpoint.users.models import UserRole
 
 MIN_DISPLAY_NAME_LENGTH = 2
 MAX_DISPLAY_NAME_LENGTH = 30
 MAX_BIO_LENGTH = 200
 
-VISIBLE_CHARACTER = regex.compile(r"[^\p{White_Space}\p{Default_Ignorable_Code_Point}]")
 CONTROL_CHARACTER = regex.compile(r"[\p{Cc}\p{Zl}\p{Zp}]")
 
 
-def validate_display_name(name: str) -> str:
-    if CONTROL_CHARACTER.search(name) or not VISIBLE_CHARACTER.search(name):
-        raise PydanticCustomError(
-            "invalid_display_name", "must be one line with at least one visible character"
-        )
+def refuse_control_characters(name: str) -> str:
+    if CONTROL_CHARACTER.search(name):
+        raise PydanticCustomError("invalid_display_name", "must not contain a control character")
     return name
 
 
 DisplayName = Annotated[
     str,
     constrain_text(MAX_DISPLAY_NAME_LENGTH, MIN_DISPLAY_NAME_LENGTH),
-    AfterValidator(validate_display_name),
+    VISIBLE_TEXT,
+    AfterValidator(refuse_control_characters),
 ]
 Bio = Annotated[str, constrain_text(MAX_BIO_LENGTH)]
 
@@ -68,6 +72,7 @@ class Account(UserSummary):
     bio: str
     role: UserRole
     has_active_membership: bool
+    is_member: bool
     member_until: datetime | None
     has_password: bool
     language: str

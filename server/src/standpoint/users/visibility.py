@@ -2,7 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, literal_column, or_, select, true
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    and_,
+    exists,
+    literal_column,
+    or_,
+    select,
+    true,
+)
 
 from standpoint.core.models import ContentStatus
 from standpoint.users.models import Block
@@ -12,6 +21,14 @@ from standpoint.users.viewer import Viewer
 def match_active(status: SQLColumnExpression[ContentStatus]) -> ColumnElement[bool]:
     # An inline literal lets a prepared statement use partial indexes on status = 'active'.
     return status == literal_column(f"'{ContentStatus.ACTIVE}'")
+
+
+def match_block(
+    blocker_id: UUID | SQLColumnExpression[UUID] | None,
+    blocked_id: UUID | SQLColumnExpression[UUID] | None,
+) -> ColumnElement[bool]:
+    """Match an existing block. None, for a visitor or the system, is in no block."""
+    return exists().where(Block.blocker_id == blocker_id, Block.blocked_id == blocked_id)
 
 
 def match_unblocked(

@@ -21,6 +21,14 @@ WallClockTime = Annotated[
     NaiveDatetime, WithJsonSchema({"type": "string", "examples": ["2026-06-21T20:45:00"]})
 ]
 CaptureTime = Annotated[WallClockTime, Field(ge="1800-01-01T00:00:00", lt="2200-01-01T00:00:00")]
+MediaIds = Annotated[
+    list[UUID],
+    Field(
+        min_length=1,
+        max_length=MAX_IMAGE_COUNT + MAX_VIDEO_COUNT,
+        description="The caller's own uploads, in display order.",
+    ),
+]
 
 
 class LinkedSpot(ApiModel):
@@ -33,6 +41,7 @@ class WorkSummary(ApiModel):
     """`cover` is the first media item. `spot` is null while the viewer cannot see the spot."""
 
     id: UUID
+    author_id: UUID
     author: UserSummary
     caption: str
     cover: MediaDetail
@@ -61,9 +70,7 @@ class WorkDetail(WorkSummary):
     processing: str
 
 
-class WorkUpdate(RequestModel):
-    """An omitted field keeps its value."""
-
+class WorkFields(RequestModel):
     spot_id: UUID | None = None
     caption: LongText = ""
     camera: EquipmentName | None = None
@@ -76,11 +83,15 @@ class WorkUpdate(RequestModel):
     processing: LongText = ""
 
 
-class WorkCreate(WorkUpdate):
-    """`mediaIds` are the caller's own uploads, in display order."""
-
+class WorkCreate(WorkFields):
     id: UUID = Field(default_factory=uuid4)
-    media_ids: list[UUID] = Field(min_length=1, max_length=MAX_IMAGE_COUNT + MAX_VIDEO_COUNT)
+    media_ids: MediaIds
+
+
+class WorkUpdate(WorkFields):
+    """An omitted field keeps its value."""
+
+    media_ids: MediaIds | None = None
 
 
 class WorkFilters(ApiModel):

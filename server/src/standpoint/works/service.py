@@ -7,9 +7,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from standpoint.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
+from standpoint.core.errors import InvalidFieldError, NotFoundError
 from standpoint.core.idempotency import find_repeated_create
 from standpoint.core.models import ContentStatus
+from standpoint.core.ownership import require_author
+from standpoint.core.targets import Target, TargetType
 from standpoint.media.models import MediaKind, MediaPurpose
 from standpoint.media.service import get_owned_media
 from standpoint.spots.models import Spot
@@ -36,10 +38,7 @@ async def create_work(session: AsyncSession, author_id: UUID, body: WorkCreate) 
 async def insert_work(session: AsyncSession, work: Work, media_ids: Sequence[UUID]) -> None:
     session.add(work)
     await session.flush()
-    session.add_all(
-        WorkMedia(work_id=work.id, position=position, media_id=media_id)
-        for position, media_id in enumerate(media_ids)
-    )
+    add_work_media(session, work.id, media_ids)
     await _index_work(session, work)
     await refresh_spot_cover(session, work.spot_id)
 
@@ -49,9 +48,13 @@ async def update_work(
 ) -> None:
     work = await _lock_own_work(session, work_id, author_id)
     previous_spot_id = work.spot_id
-    changes = body.model_dump(exclude_unset=True)
+    changes = body.model_dump(exclude_unset=True, exclude={"media_ids"})
     if body.spot_id != previous_spot_id:
         await _validate_spot(session, author_id, body.spot_id)
+    if body.media_ids is not None:
+        await _validate_media(session, author_id, body.media_ids)
+        await session.execute(delete(WorkMedia).where(WorkMedia.work_id == work_id))
+        add_work_media(session, work_id, body.media_ids)
     for field_name, value in changes.items():
         setattr(work, field_name, value)
     await _refresh_spot_covers(session, [previous_spot_id, work.spot_id])
@@ -113,9 +116,14 @@ async def unlink_spot_works(session: AsyncSession, spot_id: UUID) -> None:
     await refresh_spot_cover(session, spot_id)
 
 
+def add_work_media(session: AsyncSession, work_id: UUID, media_ids: Sequence[UUID]) -> None:
+    session.add_all(
+        WorkMedia(work_id=work_id, position=position, media_id=media_id)
+        for position, media_id in enumerate(media_ids)
+    )
+
+
 async def _validate_media(session: AsyncSession, author_id: UUID, media_ids: list[UUID]) -> None:
-    if len(set(media_ids)) < len(media_ids):
-        raise InvalidFieldError("mediaIds", "duplicate_media", "mediaIds must not repeat an id")
     media = await get_owned_media(session, author_id, media_ids, MediaPurpose.PUBLIC, "mediaIds")
     for kind, count in Counter(item.kind for item in media).items():
         if count > MAX_COUNT_BY_KIND[kind]:
@@ -146,8 +154,7 @@ async def _lock_own_work(session: AsyncSession, work_id: UUID, author_id: UUID) 
     )
     if work is None:
         raise NotFoundError("work", work_id)
-    if work.author_id != author_id:
-        raise ForbiddenError("author_required", f"only the author can change work {work_id}")
+    require_author(Target(TargetType.WORK, work_id), work.author_id, author_id)
     return work
 
 
