@@ -7,6 +7,7 @@ import type { Schemas } from '@/api/types';
 import { InlineError } from '@/components/layout/InlineError';
 import { GoldenHourLine } from '@/components/light/GoldenHourLine';
 import { SpotCover } from '@/components/spots/SpotCover';
+import { SpotTypeLine } from '@/components/spots/SpotTypeLine';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
@@ -17,9 +18,6 @@ import { useFormatters } from '@/hooks/common/useFormatters';
 import { useMarkerSpots } from '@/hooks/map/useMarkerSpots';
 import { useOpenSpot } from '@/hooks/spots/useOpenSpot';
 import { getDistanceMeters, type Position } from '@/lib/geo/bounds';
-import { spotTypeIcons } from '@/theme/spotTypeIcons';
-import { useTheme } from '@/theme/theme';
-import { spotTypeColors } from '@/theme/tokens';
 
 function PreviewSkeleton() {
   return (
@@ -43,7 +41,6 @@ interface SpotPreviewCardProps {
 
 export function SpotPreviewCard({ marker, devicePosition }: SpotPreviewCardProps) {
   const { t } = useTranslation();
-  const { isDark } = useTheme();
   const openSpot = useOpenSpot();
   const { formatMeters, formatRegion } = useFormatters();
   const { data: spots, error, refetch } = useMarkerSpots([marker]);
@@ -64,26 +61,18 @@ export function SpotPreviewCard({ marker, devicePosition }: SpotPreviewCardProps
           <SpotCover spot={spot} size="thumbnail" />
         </View>
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-1.5">
-            <Icon
-              icon={spotTypeIcons[spot.type]}
-              size={14}
-              color="textMuted"
-              tint={isDark ? spotTypeColors[spot.type] : undefined}
-            />
-            <Text variant="secondary" color="textMuted" numberOfLines={1} className="shrink">
-              {[t(`spots.types.${spot.type}`), distance].filter(Boolean).join(' · ')}
+          <SpotTypeLine type={spot.type} detail={distance} />
+          <View className="flex-row items-center gap-2">
+            <Text variant="cardTitle" numberOfLines={2} className="flex-1">
+              {spot.name}
             </Text>
+            <Icon icon={ChevronRight} size={18} color="textMuted" />
           </View>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {spot.name}
-          </Text>
           <Text variant="secondary" color="textMuted" numberOfLines={1}>
             {formatRegion(spot)}
           </Text>
           <GoldenHourLine spot={spot} />
         </View>
-        <Icon icon={ChevronRight} size={18} color="textMuted" />
       </Touchable>
     </Card>
   );
