@@ -41,9 +41,10 @@ export function MarkerLayer({
   const listClusters = useMemo(() => createClusterer(markers), [markers]);
   const clusters = useMemo(() => {
     const drawnBounds = scaleBounds(visibleBounds, OVERSCAN_FACTOR);
-    return listClusters(getZoomLevel(getLongitudeSpan(visibleBounds), width)).filter((cluster) =>
-      containsPosition(drawnBounds, cluster),
-    );
+    // A stable order only inserts and removes markers; Android's map mishandles a moved child.
+    return listClusters(getZoomLevel(getLongitudeSpan(visibleBounds), width))
+      .filter((cluster) => containsPosition(drawnBounds, cluster))
+      .sort((a, b) => (a.items[0].id < b.items[0].id ? -1 : 1));
   }, [listClusters, visibleBounds, width]);
 
   function renderCluster(cluster: Cluster<Marker>) {

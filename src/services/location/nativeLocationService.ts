@@ -10,6 +10,8 @@ import type { LocationService } from './types';
 
 // A cached fix is instant, but a pin that is placed from it must still be where the user stands.
 const CACHED_FIX_LIMITS = { maxAge: 15_000, requiredAccuracy: 25 };
+// The position is also read at launch, when Android must not ask to switch location on.
+const CURRENT_FIX_OPTIONS = { accuracy: Accuracy.High, mayShowUserSettingsDialog: false };
 
 export const nativeLocationService: LocationService = {
   hasPermission: async () => (await getForegroundPermissionsAsync()).granted,
@@ -17,7 +19,7 @@ export const nativeLocationService: LocationService = {
   async getPosition() {
     const { coords } =
       (await getLastKnownPositionAsync(CACHED_FIX_LIMITS)) ??
-      (await getCurrentPositionAsync({ accuracy: Accuracy.High }));
+      (await getCurrentPositionAsync(CURRENT_FIX_OPTIONS));
     return { lat: coords.latitude, lng: coords.longitude };
   },
 };
