@@ -3,7 +3,20 @@ textarea {
   field-sizing: content;
 }
 
-/* Inter has no CJK glyphs. The browser chooses the fallback font's weight from font-weight. */
+/* Tailwind's reset would replace the colour that placeholderTextColor sets. */
+::placeholder {
+  color: var(--placeholderTextColor) !important;
+}
+
+/* Inter has no CJK glyphs, and the browser's own fallback is never bold. */
+.font-inter-semibold {
+  font-family: Inter_600SemiBold, 'Noto Sans CJK JP' !important;
+}
+
+.font-inter-bold {
+  font-family: Inter_700Bold, 'Noto Sans CJK JP' !important;
+}
+
 .font-inter-semibold,
 .font-inter-bold {
   font-weight: 700;

@@ -4,6 +4,7 @@ import 'dayjs/locale/ja';
 import 'dayjs/locale/zh';
 import relativeTime from 'dayjs/plugin/relativeTime';
 
+import { abbreviateCount } from '@/lib/count';
 import { convertDistance } from '@/lib/distance';
 
 import { i18n } from './i18n';
@@ -42,6 +43,12 @@ export function createFormatters(language: string, isImperial: boolean) {
       dayjs(Math.min(dayjs(instant).valueOf(), Date.now()))
         .locale(language)
         .fromNow(),
+    /** "1.2K", for a count beside an icon. */
+    formatShortCount(count: number): string {
+      const { value, suffix } = abbreviateCount(count);
+      return `${numberFormat.format(value)}${suffix}`;
+    },
+
     formatRegion({ region, countryCode }: { region: string | null; countryCode: string }): string {
       const country = formatCountry(countryCode);
       return region ? t('common.regionAndCountry', { region, country }) : country;

@@ -57,7 +57,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
         <Text
           variant="tab"
           color={color}
-          className="-mx-2"
+          className="w-20 max-w-none text-center"
           numberOfLines={1}
           allowFontScaling={false}
         >

@@ -16,7 +16,7 @@ import { CollectionMosaic } from './CollectionMosaic';
 
 export function CollectionHeader({ collection }: { collection: Schemas['CollectionDetail'] }) {
   const { t } = useTranslation();
-  const { formatAge, formatNumber } = useFormatters();
+  const { formatAge, formatShortCount } = useFormatters();
   const navigation = useNavigation();
   const saveCount = useSave('collection', collection).count;
   const { id, itemKind, itemCount, commentCount, description, thumbnails } = collection;
@@ -47,7 +47,7 @@ export function CollectionHeader({ collection }: { collection: Schemas['Collecti
         <AuthorRow user={collection.owner} caption={formatAge(collection.createdAt)} />
         <Chip
           icon={MessageCircle}
-          label={formatNumber(commentCount)}
+          label={formatShortCount(commentCount)}
           accessibilityLabel={t('social.comments.titleWithCount', { total: commentCount })}
           onPress={() =>
             navigation.navigate('Comments', { targetType: 'collection', targetId: id })

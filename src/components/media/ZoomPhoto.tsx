@@ -25,7 +25,7 @@ export function ZoomPhoto({ photo, label, ...options }: ZoomPhotoProps) {
             placeholderContentFit="cover"
             // By default, only as many pixels are decoded as the unzoomed view shows.
             allowDownscaling={false}
-            alt={label}
+            accessibilityLabel={label}
             style={contentSize}
           />
         </Animated.View>

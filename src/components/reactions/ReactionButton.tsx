@@ -39,7 +39,7 @@ export function ReactionButton({
   variant,
   reaction: { isActive, count, toggleReaction },
 }: ReactionButtonProps) {
-  const { formatNumber } = useFormatters();
+  const { formatShortCount } = useFormatters();
   const { colors } = useTheme();
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -86,7 +86,7 @@ export function ReactionButton({
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={{ fontVariant: ['tabular-nums'] }}
       >
-        {formatNumber(count)}
+        {formatShortCount(count)}
       </Text>
     </Touchable>
   );

@@ -18,7 +18,7 @@ interface SaveButtonProps {
 
 export function SaveButton({ targetType, target, variant }: SaveButtonProps) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const { formatShortCount } = useFormatters();
   const save = useSave(targetType, target);
   const label = t('social.reactions.save');
   const countLabel = t('social.reactions.saveCount', { count: save.count });
@@ -41,7 +41,7 @@ export function SaveButton({ targetType, target, variant }: SaveButtonProps) {
       role="checkbox"
       aria-checked={save.isActive}
       aria-label={`${label}, ${countLabel}`}
-      label={save.count > 0 ? `${text} · ${formatNumber(save.count)}` : text}
+      label={save.count > 0 ? `${text} · ${formatShortCount(save.count)}` : text}
       icon={save.isActive ? BookmarkCheck : Bookmark}
       variant={save.isActive ? 'secondary' : 'primary'}
       onPress={() => {

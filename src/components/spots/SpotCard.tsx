@@ -42,11 +42,11 @@ export const SpotCard = memo(function SpotCard({ spot }: SpotCardProps) {
             <GoldenHourBadge spot={spot} />
           )}
         </View>
-        <View className="pb-3.5 pl-4 pr-20">
+        <View className="px-4 pb-3.5">
           <Text variant="cardTitle" color="onPhoto" numberOfLines={2}>
             {spot.name}
           </Text>
-          <Text variant="secondary" color="onPhotoMuted" numberOfLines={1}>
+          <Text variant="secondary" color="onPhotoMuted" numberOfLines={1} className="mr-20">
             {distance}
             {formatRegion(spot)}
           </Text>

@@ -17,7 +17,7 @@ import { shareLink } from '@/lib/shareLink';
 export function WorkActionBar({ work }: { work: Schemas['WorkSummary'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatNumber } = useFormatters();
+  const { formatShortCount } = useFormatters();
   const shareTitle = t('works.byAuthor', { name: work.author.displayName });
   return (
     <View className="flex-row flex-wrap items-center px-2 pt-1">
@@ -28,7 +28,9 @@ export function WorkActionBar({ work }: { work: Schemas['WorkSummary'] }) {
         onPress={() => navigation.navigate('Comments', { targetType: 'work', targetId: work.id })}
       >
         <Icon icon={MessageCircle} size={22} />
-        <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE}>{formatNumber(work.commentCount)}</Text>
+        <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {formatShortCount(work.commentCount)}
+        </Text>
       </Touchable>
       <Touchable
         aria-label={t('common.share')}
