@@ -53,7 +53,7 @@ async def serve_api(settings: Settings, host: str, *, seed: bool) -> None:
     app = create_app(settings, database, providers)
     app.include_router(mail_sink.create_router())
     app.include_router(map_labels.router)
-    await uvicorn.Server(uvicorn.Config(app, host=host, port=API_PORT, access_log=False)).serve()
+    await uvicorn.Server(uvicorn.Config(app, host=host, port=API_PORT, log_config=None)).serve()
 
 
 def run_dev_server(

@@ -4,6 +4,7 @@ from uuid import uuid4
 import httpx
 import hypothesis
 import pytest
+import structlog
 from sqlalchemy import text
 
 from dev.databases import (
@@ -25,6 +26,15 @@ from tests.fakes.mailer import FakeMailer
 
 hypothesis.settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None)
 hypothesis.settings.load_profile("seeded")
+# The default traceback renderer takes seconds for each logged exception.
+structlog.configure(
+    processors=[structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)]
+)
+
+
+def pytest_addoption(parser):
+    help_text = "valid requests, and invalid requests, that the fuzzing test sends to an operation"
+    parser.addoption("--fuzz-cases", type=int, default=5, help=help_text)
 
 
 @pytest.fixture(scope="session")

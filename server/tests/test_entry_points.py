@@ -3,7 +3,6 @@ import secrets
 
 import httpx
 import pytest
-import structlog
 
 from dev.configuration import create_dev_settings
 
@@ -16,9 +15,8 @@ def production_environment(monkeypatch, settings):
         monkeypatch.setenv(name.upper(), getattr(settings, name))
     monkeypatch.setenv("JWT_SECRET", secrets.token_urlsafe(32))
     monkeypatch.delenv("REDIS_URL", raising=False)
-    logging_configuration = structlog.get_config()
-    yield
-    structlog.configure(**logging_configuration)
+    # The logging configuration is global, and would outlive the test.
+    monkeypatch.setattr("standpoint.core.logging.configure_logging", lambda: None)
 
 
 @pytest.mark.parametrize("module_name", ENTRY_POINTS)

@@ -3,9 +3,15 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
 import standpoint.metadata  # noqa: F401 - registers every table before a mapper is configured.
+from standpoint.core.body_limit import BodyLimitMiddleware
 from standpoint.core.database import Database
 from standpoint.core.dependencies import limit_client_writes
-from standpoint.core.error_handlers import ERROR_STATUSES, ErrorBody, add_error_handlers
+from standpoint.core.error_handlers import (
+    ERROR_STATUSES,
+    ErrorBody,
+    UnhandledErrorMiddleware,
+    add_error_handlers,
+)
 from standpoint.core.rate_limits import RateLimiter
 from standpoint.core.request_context import RequestContextMiddleware
 from standpoint.core.settings import Settings
@@ -39,6 +45,9 @@ def create_app(settings: Settings, database: Database, providers: Providers) -> 
     api.state.database = database
     api.state.providers = providers
     api.state.rate_limiter = RateLimiter(settings.redis_url)
+    # Each middleware wraps those added before it.
+    api.add_middleware(BodyLimitMiddleware, exempt_paths={api.url_path_for("upload_media")})
+    api.add_middleware(UnhandledErrorMiddleware)
     api.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     api.add_middleware(
         CORSMiddleware,

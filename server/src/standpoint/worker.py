@@ -1,9 +1,11 @@
 """Builds the Celery application that runs every domain's periodic tasks."""
 
 import asyncio
+import time
 from datetime import timedelta
 
-from celery import Celery
+import structlog
+from celery import Celery, signals
 from sqlalchemy import make_url, text
 
 import standpoint.metadata  # noqa: F401 - registers every table before a mapper is configured.
@@ -25,6 +27,13 @@ PERIODIC_TASKS = [
     *weather_tasks.PERIODIC_TASKS,
 ]
 
+logger = structlog.get_logger()
+
+
+@signals.setup_logging.connect
+def keep_logging_configuration(**_: object) -> None:
+    """With a receiver for this signal, Celery leaves the loggers and standard output alone."""
+
 
 async def delete_consumed_broker_messages(database: Database, _: Providers) -> None:
     async with database.open_session() as session:
@@ -40,8 +49,15 @@ def create_worker(settings: Settings, providers: Providers) -> Celery:
     async def run_task(task: PeriodicTask[Providers]) -> None:
         # An asyncpg pool belongs to one event loop, and each run has its own loop.
         engine = create_engine(settings.database_url)
+        task_name, start_time = task.run.__name__, time.perf_counter()
         try:
             await task.run(Database(engine), providers)
+        except Exception:
+            # Not raised: Celery would log its message. The next run repeats the work.
+            logger.exception("task_failed", task=task_name)
+        else:
+            duration_ms = round((time.perf_counter() - start_time) * 1000, 1)
+            logger.info("task_finished", task=task_name, duration_ms=duration_ms)
         finally:
             await engine.dispose()
 

@@ -1,15 +1,14 @@
 import asyncio
-import socket
-from contextlib import AsyncExitStack, asynccontextmanager
+from contextlib import AsyncExitStack
 
 import pytest
 import socketio
-import uvicorn
 
 from standpoint.app import create_app
 from standpoint.core.database import Database
 from tests.factories.messages import create_thread
 from tests.factories.users import create_user
+from tests.servers import serve_app
 
 TIMEOUT_SECONDS = 10
 
@@ -54,17 +53,6 @@ class RecordingClient(socketio.AsyncClient):
 
     async def send_event(self, name, payload):
         return await self.call(name, payload, timeout=TIMEOUT_SECONDS)
-
-
-@asynccontextmanager
-async def serve_app(app):
-    """Serve `app` with uvicorn on a free loopback port, and yield its URL."""
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        server = uvicorn.Server(uvicorn.Config(app, log_config=None, lifespan="off"))
-        task = asyncio.create_task(server.serve([listener]))
-        yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-        server.should_exit = True
-        await task
 
 
 @pytest.fixture

@@ -46,3 +46,7 @@ class RateLimitedError(AppError):
 
 class UnavailableError(AppError):
     pass
+
+
+class InternalError(AppError):
+    pass

@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from typing import Annotated
 
 import socketio
-import structlog
 from pydantic import BaseModel, SecretStr, StringConstraints, ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,6 +12,7 @@ from standpoint.auth.tokens import Authentication, authenticate_token
 from standpoint.core.database import Database
 from standpoint.core.errors import AppError, UnauthenticatedError
 from standpoint.core.rate_limits import RateLimiter
+from standpoint.core.unhandled_errors import report_unhandled_error
 from standpoint.messages import service
 from standpoint.messages.push import PushService
 from standpoint.messages.schemas import SocketMessageCreate, SocketThreadRead
@@ -25,8 +25,6 @@ EVENT_RATE_LIMIT = "300/minute"
 
 EventAction = Callable[[AsyncSession, User, object], Awaitable[Payload]]
 
-logger = structlog.get_logger()
-
 
 class Handshake(BaseModel):
     token: Annotated[str, StringConstraints(max_length=1000)]
@@ -34,13 +32,11 @@ class Handshake(BaseModel):
 
 def describe_error(error: Exception) -> Payload:
     """Return the `{code, message}` body that the HTTP API uses for the same failure."""
-    if isinstance(error, AppError):
-        return {"code": error.code, "message": error.message}
     if isinstance(error, ValidationError):
         message = "; ".join(f"{list(detail['loc'])}: {detail['msg']}" for detail in error.errors())
         return {"code": "invalid_input", "message": message}
-    logger.error("unexpected_socket_error", exc_info=error)
-    return {"code": "internal_error", "message": "unexpected server error"}
+    app_error = error if isinstance(error, AppError) else report_unhandled_error(error)
+    return {"code": app_error.code, "message": app_error.message}
 
 
 @dataclass(frozen=True)
