@@ -1,3 +1,4 @@
+import type { DynamicCategory } from '@/api/dynamics';
 import { DynamicDetailScreen } from '@/screens/community/DynamicDetailScreen';
 import { DynamicFormScreen } from '@/screens/community/DynamicFormScreen';
 import { ModerationScreen } from '@/screens/community/ModerationScreen';
@@ -6,7 +7,7 @@ import { RootStack } from '../RootStack';
 
 export type CommunityRoutes = {
   DynamicDetail: { dynamicId: string };
-  DynamicForm: undefined;
+  DynamicForm: { category?: DynamicCategory } | undefined;
   Moderation: undefined;
 };
 
