@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, type InitialState } from '@react-navigation/native';
 
 import { MessagingConnection } from '@/components/messages/MessagingConnection';
+import { ReportSheetHost } from '@/components/moderation/ReportSheetHost';
 import { OfflineSpotSync } from '@/components/offline/OfflineSpotSync';
 import { createNavigationTheme } from '@/theme/libraryThemes';
 import { useTheme } from '@/theme/theme';
@@ -45,6 +46,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         </RootStack.Navigator>
         <MessagingConnection />
         <OfflineSpotSync />
+        <ReportSheetHost />
       </BottomSheetModalProvider>
     </NavigationContainer>
   );
