@@ -4,7 +4,8 @@ textarea {
 }
 
 /* Tailwind's reset would replace the colour that placeholderTextColor sets. */
-::placeholder {
+::placeholder,
+:placeholder-shown {
   color: var(--placeholderTextColor) !important;
 }
 
