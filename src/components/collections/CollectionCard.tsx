@@ -41,11 +41,11 @@ export const CollectionCard = memo(function CollectionCard({
             <Badge variant="danger" icon={EyeOff} label={t('common.hidden')} />
           )}
         </View>
-        <View className="gap-1 py-3 pl-4 pr-20">
+        <View className="gap-1 px-4 py-3">
           <Text variant="cardTitle" numberOfLines={2}>
             {title}
           </Text>
-          <View className="flex-row items-center gap-2">
+          <View className="mr-20 flex-row items-center gap-2">
             <Avatar user={owner} size={22} />
             <Text variant="secondary" color="textMuted" numberOfLines={1} className="shrink">
               {owner.displayName}
@@ -53,8 +53,8 @@ export const CollectionCard = memo(function CollectionCard({
           </View>
         </View>
       </Touchable>
-      <View className="absolute bottom-3.5 right-2">
-        <SaveButton targetType="collection" target={collection} variant="plain" />
+      <View className="absolute bottom-px right-2">
+        <SaveButton targetType="collection" target={collection} variant="card" />
       </View>
     </Card>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Page, Schemas } from '@/api/types';
 import { PagedList } from '@/components/layout/PagedList';
+import { Card } from '@/components/ui/Card';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 
 import { CollectionCard } from './CollectionCard';
@@ -16,8 +17,15 @@ interface CollectionCardListProps {
 
 const SKELETON = (
   <SkeletonGroup className="gap-3">
-    <Skeleton className="h-[243px] rounded-card" />
-    <Skeleton className="h-[243px] rounded-card" />
+    {Array.from({ length: 3 }, (_, index) => (
+      <Card key={index} className="h-[243px]">
+        <Skeleton className="h-[168px]" />
+        <View className="gap-2 p-4">
+          <Skeleton className="h-5 w-3/5 rounded-full" />
+          <Skeleton className="h-3.5 w-1/3 rounded-full" />
+        </View>
+      </Card>
+    ))}
   </SkeletonGroup>
 );
 

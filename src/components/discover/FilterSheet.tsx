@@ -52,7 +52,12 @@ export function FilterSheet({
         )}
         <RegionFields />
         <View className="mt-1 flex-row gap-2.5">
-          <Button label={t('discover.filter.reset')} variant="secondary" onPress={resetFilter} />
+          <Button
+            label={t('discover.filter.reset')}
+            variant="secondary"
+            isCompact
+            onPress={resetFilter}
+          />
           <Button
             label={
               showsSpots && countLabel

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useLike, type LikeTarget } from '@/hooks/reactions/useReaction';
 
-import { ReactionButton } from './ReactionButton';
+import { ReactionButton, type ReactionVariant } from './ReactionButton';
 
-export function LikeButton({ work, variant }: { work: LikeTarget; variant: 'photo' | 'plain' }) {
+export function LikeButton({ work, variant }: { work: LikeTarget; variant: ReactionVariant }) {
   const { t } = useTranslation();
   const like = useLike(work);
   return (

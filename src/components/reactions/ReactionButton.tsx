@@ -20,13 +20,16 @@ const PEAK_SCALE = 1.4;
 const GROW_DURATION_MS = 110;
 const SETTLE_SPRING = { damping: 9, stiffness: 320, mass: 0.6 };
 
+/** `photo` and `card` are the small forms: over a photograph, and on a card's surface. */
+export type ReactionVariant = 'photo' | 'card' | 'plain';
+
 interface ReactionButtonProps {
   icon: LucideIcon;
   activeColor: 'danger' | 'accentText';
   label: string;
   /** The count in words, for screen readers. */
   countLabel: string;
-  variant: 'photo' | 'plain';
+  variant: ReactionVariant;
   reaction: { isActive: boolean; count: number; toggleReaction: () => void };
 }
 
@@ -44,6 +47,7 @@ export function ReactionButton({
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const isOnPhoto = variant === 'photo';
+  const isSmall = variant !== 'plain';
   const color = isOnPhoto ? 'onPhoto' : 'text';
   const activeTint = (isOnPhoto ? darkPalette : colors)[activeColor];
 
@@ -67,21 +71,21 @@ export function ReactionButton({
       aria-label={`${label}, ${countLabel}`}
       className={clsx(
         'h-11 min-w-11 flex-row items-center justify-center px-2',
-        isOnPhoto ? 'gap-1' : 'gap-1.5',
+        isSmall ? 'gap-1' : 'gap-1.5',
       )}
       onPress={handlePress}
     >
       <Animated.View style={animatedStyle}>
         <Icon
           icon={icon}
-          size={isOnPhoto ? 19 : 23}
+          size={isSmall ? 19 : 23}
           color={color}
           tint={isActive ? activeTint : undefined}
           isFilled={isActive}
         />
       </Animated.View>
       <Text
-        variant={isOnPhoto ? 'secondaryStrong' : 'body'}
+        variant={isSmall ? 'secondaryStrong' : 'body'}
         color={color}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={{ fontVariant: ['tabular-nums'] }}

@@ -8,12 +8,12 @@ import { Button } from '@/components/ui/Button';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useSave, type SaveTarget } from '@/hooks/reactions/useReaction';
 
-import { ReactionButton } from './ReactionButton';
+import { ReactionButton, type ReactionVariant } from './ReactionButton';
 
 interface SaveButtonProps {
   targetType: SaveTargetType;
   target: SaveTarget;
-  variant: 'photo' | 'plain' | 'button';
+  variant: ReactionVariant | 'button';
 }
 
 export function SaveButton({ targetType, target, variant }: SaveButtonProps) {

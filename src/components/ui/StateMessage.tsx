@@ -22,7 +22,7 @@ interface StateMessageProps {
 /** The empty, no-results, error, signed-out and removed states. */
 export function StateMessage({ icon, title, message, action, secondaryAction }: StateMessageProps) {
   return (
-    <View className="items-center gap-2 px-6 py-10">
+    <View className="items-center gap-2 px-4 py-10">
       <View className="mb-2 h-28 w-28 items-center justify-center">
         <View className="absolute inset-0 rounded-full bg-accentSoft opacity-50" />
         <View className="h-20 w-20 items-center justify-center rounded-full bg-accentSoft">

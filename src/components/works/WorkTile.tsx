@@ -23,11 +23,11 @@ export function WorkTile({ work }: { work: Schemas['WorkSummary'] }) {
           {title}
         </Text>
       )}
-      <View className="min-h-11 flex-row items-center gap-1 pl-1">
+      <View className="min-h-11 flex-row items-center pl-1">
         <Text variant="secondary" color="textMuted" numberOfLines={1} className="flex-1">
           {work.author.displayName}
         </Text>
-        <LikeButton work={work} variant="plain" />
+        <LikeButton work={work} variant="card" />
       </View>
     </View>
   );

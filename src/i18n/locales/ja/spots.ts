@@ -28,8 +28,8 @@ export const spots: Translated<typeof english> = {
     aerial: 'ドローンや航空機、高台からの眺め。',
     other: 'どのタイプにも収まらない名所。',
   },
-  count_other: '{{count, number}}件のスポット',
-  cappedCount: '{{count, number}}件以上のスポット',
+  count_other: '{{count, number}}スポット',
+  cappedCount: '{{count, number}}+スポット',
   compass: {
     n: '北',
     ne: '北東',
