@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useFormatters } from '@/hooks/common/useFormatters';
 import { useLightFormatters } from '@/hooks/light/useLightFormatters';
 import type { LightPlan } from '@/hooks/light/useLightPlan';
 import { findNextGoldenHour } from '@/lib/solar/dayLight';
@@ -12,13 +13,21 @@ export const GoldenHourCountdown = memo(function GoldenHourCountdown({
   position,
   timeZone,
   now,
+  date,
   isToday,
-}: Pick<LightPlan, 'position' | 'timeZone' | 'now' | 'isToday'>) {
+  dayLight,
+}: Pick<LightPlan, 'position' | 'timeZone' | 'now' | 'date' | 'isToday' | 'dayLight'>) {
   const { t } = useTranslation();
+  const { formatDate } = useFormatters();
   const { formatDuration } = useLightFormatters(timeZone);
 
-  function describeNextGoldenHour(): string | null {
-    if (!isToday) return null;
+  function describeGoldenHour(): string | null {
+    if (dayLight.polarState) return null;
+    if (!isToday) {
+      return t('light.goldenOn', {
+        date: formatDate(date, { dateStyle: 'medium', timeZone: 'UTC' }),
+      });
+    }
     const goldenHour = findNextGoldenHour(position, now);
     if (!goldenHour) return null;
     return goldenHour.start <= now
@@ -29,7 +38,7 @@ export const GoldenHourCountdown = memo(function GoldenHourCountdown({
   return (
     <View className="flex-row flex-wrap justify-between gap-x-3">
       <Text variant="secondaryStrong" color="accentText" className="shrink">
-        {describeNextGoldenHour()}
+        {describeGoldenHour()}
       </Text>
       <Text variant="secondary" color="textMuted" className="shrink">
         {t('light.zoneTime', { zone: formatZoneName(timeZone, now) })}

@@ -21,7 +21,7 @@ interface TileProps {
 
 function Tile({ icon, label, title, children }: TileProps) {
   return (
-    <View accessible className="min-w-[120px] grow gap-0.5 rounded-input bg-surfaceRaised p-3">
+    <View accessible className="grow gap-0.5 rounded-input bg-surfaceRaised p-3">
       <View className="flex-row items-center gap-1.5">
         <Icon icon={icon} size={15} color="accentText" />
         <Text variant="secondary" color="textMuted" className="shrink">

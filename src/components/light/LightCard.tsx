@@ -1,26 +1,34 @@
 import { useQuery } from '@tanstack/react-query';
+import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { spotWeatherQuery } from '@/api/weather';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import type { LightPlan } from '@/hooks/light/useLightPlan';
 
+import { CardFootnote } from './CardFootnote';
 import { CurrentWeather } from './CurrentWeather';
 import { DateChip } from './DateChip';
-import { ForecastPanel } from './ForecastPanel';
 import { GoldenHourCountdown } from './GoldenHourCountdown';
 import { GoldenHourTiles } from './GoldenHourTiles';
-import { LightFootnote } from './LightFootnote';
-import { NightSkyPanel } from './NightSkyPanel';
 import { SunChart } from './SunChart';
 import { SunReadout } from './SunReadout';
 
-export function LightCard({ spot, plan }: { spot: Schemas['SpotDetail']; plan: LightPlan }) {
+interface LightCardProps {
+  spot: Schemas['SpotDetail'];
+  plan: LightPlan;
+  isForecastLocked: boolean;
+}
+
+export function LightCard({ spot, plan, isForecastLocked }: LightCardProps) {
   const { t } = useTranslation();
   const weatherQuery = useQuery(spotWeatherQuery(spot));
-  const { position, timeZone, now, isToday, dayRange, dayLight } = plan;
+  // Separate props keep the memoised parts from rendering while the user scrubs.
+  const { position, timeZone, now, date, isToday, dayLight } = plan;
   return (
     <Card role="region" aria-label={t('light.title')}>
       <View className="gap-3 p-4">
@@ -30,20 +38,20 @@ export function LightCard({ spot, plan }: { spot: Schemas['SpotDetail']; plan: L
           </View>
           <DateChip plan={plan} />
         </View>
-        <View className="gap-1">
-          <SunChart plan={plan} />
-          <SunReadout plan={plan} shootingDirection={spot.shootingDirection} />
-        </View>
+        <SunChart plan={plan} />
+        <SunReadout plan={plan} shootingDirection={spot.shootingDirection} />
         <GoldenHourTiles dayLight={dayLight} timeZone={timeZone} isToday={isToday} />
-        <GoldenHourCountdown position={position} timeZone={timeZone} now={now} isToday={isToday} />
-        {spot.type === 'nightscape' && (
-          <NightSkyPanel position={position} timeZone={timeZone} dayRange={dayRange} now={now} />
+        <GoldenHourCountdown {...{ position, timeZone, now, date, isToday, dayLight }} />
+        {isForecastLocked && (
+          <View className="flex-row items-center gap-2.5 border-t border-border pt-3">
+            <Icon icon={Lock} size={16} color="textMuted" />
+            <Text variant="secondary" color="textMuted" className="flex-1">
+              {t('light.forecast.locked')}
+            </Text>
+          </View>
         )}
-        <View className="border-t border-border pt-3">
-          <ForecastPanel spot={spot} timeZone={timeZone} />
-        </View>
       </View>
-      <LightFootnote weather={weatherQuery.data} />
+      <CardFootnote note={t('light.flatHorizon')} isSample={weatherQuery.data?.isSample} />
     </Card>
   );
 }

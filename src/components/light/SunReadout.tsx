@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
-import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useLightFormatters } from '@/hooks/light/useLightFormatters';
 import type { LightPlan } from '@/hooks/light/useLightPlan';
 import { findCompassPoint } from '@/lib/compass';
+import { formatInteger } from '@/lib/formatInteger';
 import { getLightPhase, getSubjectLighting } from '@/lib/solar/lighting';
 
 const PHASE_COLORS = {
@@ -32,30 +33,30 @@ export function SunReadout({ plan, shootingDirection }: SunReadoutProps) {
   const phase = getLightPhase(sun.elevation);
   const lighting = shootingDirection === null ? null : getSubjectLighting(sun, shootingDirection);
   return (
-    <View>
-      <View className="min-h-11 flex-row items-center justify-between gap-2">
-        <Text variant="bodyStrong" color={PHASE_COLORS[phase]} className="shrink tabular-nums">
+    <View className="min-h-11 flex-row items-center gap-2">
+      <View className="flex-1">
+        <Text variant="bodyStrong" color={PHASE_COLORS[phase]}>
           {formatLocalTime(plan.instant)} · {t(`light.phases.${phase}`)}
         </Text>
-        {!plan.isLive && (
-          <Chip label={t('light.now')} icon={RotateCcw} onPress={() => plan.selectDate(null)} />
-        )}
-      </View>
-      <View className="flex-row items-center justify-between gap-2">
-        <Text variant="secondary" color="textMuted" className="shrink">
+        <Text variant="secondary" color="textMuted">
           {t('light.sunPosition', {
-            elevation: Math.round(sun.elevation),
+            elevation: formatInteger(sun.elevation),
             direction: t(`spots.compass.${findCompassPoint(sun.azimuth)}`),
           })}
         </Text>
-        {lighting && (
-          <Badge
-            icon={Camera}
-            label={t(`light.lighting.${lighting}`)}
-            variant={lighting === 'unlit' ? 'neutral' : 'accent'}
-          />
-        )}
       </View>
+      {lighting && (
+        <View>
+          <Badge icon={Camera} label={t(`light.lighting.${lighting}`)} variant="accent" />
+        </View>
+      )}
+      {!plan.isLive && (
+        <IconButton
+          icon={RotateCcw}
+          label={t('light.backToNow')}
+          onPress={() => plan.selectDate(null)}
+        />
+      )}
     </View>
   );
 }

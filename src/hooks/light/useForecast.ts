@@ -10,18 +10,23 @@ import { deriveSuggestions } from '@/lib/weather/suggestions';
 
 import { useCurrentMinute } from './useCurrentMinute';
 
-/** A member's forecast hours that have not ended, with their suggestions. */
+export function useIsForecastLocked(spot: Schemas['SpotSummary']): boolean {
+  const isMember = useAccount()?.hasActiveMembership ?? false;
+  const { error } = useQuery({ ...spotForecastQuery(spot), enabled: isMember });
+  // The stored account can predate the expiry of its membership.
+  return !isMember || hasStatus(error, 403);
+}
+
+/** The forecast's hours that have not ended, with their suggestions. */
 export function useForecast(spot: Schemas['SpotSummary']) {
   const { lat, lng } = spot;
-  const isMember = useAccount()?.hasActiveMembership ?? false;
-  const query = useQuery({ ...spotForecastQuery(spot), enabled: isMember });
+  // `useIsForecastLocked` has already started the request.
+  const query = useQuery({ ...spotForecastQuery(spot), retryOnMount: false });
   const now = useCurrentMinute();
   const hourStart = now - (now % HOUR_MS);
   const forecast = useMemo(() => {
     const hours = query.data?.hours.filter(({ time }) => Date.parse(time) >= hourStart) ?? [];
     return { hours, suggestions: hours.length > 0 ? deriveSuggestions(hours, { lat, lng }) : [] };
   }, [query.data, hourStart, lat, lng]);
-  // The stored account can predate the expiry of its membership.
-  const isLocked = !isMember || hasStatus(query.error, 403);
-  return { ...forecast, isLocked, isPending: query.isPending, refetch: query.refetch };
+  return { query, ...forecast };
 }

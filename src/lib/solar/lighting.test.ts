@@ -5,7 +5,7 @@ it.each([
   [10, 90, 270, 'front'],
   [10, 180, 270, 'side'],
   [80, 270, 270, 'overhead'],
-  [-5, 270, 270, 'unlit'],
+  [-5, 270, 270, null],
 ])(
   'calls a sun %d° high at %d°, with the camera at %d°, %s',
   (elevation, azimuth, direction, expected) => {

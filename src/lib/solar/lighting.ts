@@ -11,12 +11,12 @@ export function getLightPhase(elevation: number) {
   return elevation > DARKNESS_BAND.max ? 'twilight' : 'night';
 }
 
-/** How the sun lights the subject of a camera that points to `shootingDirection`. */
+/** How the sun lights the subject of a camera that points to `shootingDirection`, if at all. */
 export function getSubjectLighting(
   sun: { elevation: number; azimuth: number },
   shootingDirection: number,
 ) {
-  if (sun.elevation < GOLDEN_BAND.min) return 'unlit';
+  if (sun.elevation < GOLDEN_BAND.min) return null;
   if (sun.elevation >= MIN_OVERHEAD_ELEVATION) return 'overhead';
   const angle = Math.abs(((sun.azimuth - shootingDirection + 540) % 360) - 180);
   if (angle <= MAX_BACKLIT_ANGLE) return 'back';

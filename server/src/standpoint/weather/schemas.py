@@ -44,3 +44,4 @@ class SpotWeather(CurrentConditions):
 class SpotForecast(ApiModel):
     hours: list[ForecastHour]
     fetched_at: datetime
+    is_sample: bool

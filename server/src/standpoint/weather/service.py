@@ -105,4 +105,8 @@ def build_forecast(snapshot: WeatherSnapshot) -> SpotForecast:
     previous_hour = get_current_time() - timedelta(hours=1)
     report = WeatherReport.model_validate(snapshot.report)
     hours = [hour for hour in report.hours if hour.time > previous_hour]
-    return SpotForecast(hours=hours[:FORECAST_HOUR_COUNT], fetched_at=snapshot.fetched_at)
+    return SpotForecast(
+        hours=hours[:FORECAST_HOUR_COUNT],
+        fetched_at=snapshot.fetched_at,
+        is_sample=report.is_sample,
+    )

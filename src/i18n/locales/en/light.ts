@@ -4,6 +4,8 @@ export const light = {
   goldenRange: 'Golden hour {{range}}',
   goldenAt: 'Next golden hour: {{time}}',
   goldenIn: 'Golden hour in {{duration}}',
+  goldenOn: 'Golden hours on {{date}}',
+  backToNow: 'Back to now',
   goldenNow: 'Golden hour now · {{duration}} left',
   noGoldenToday: 'No golden hour today',
   noGoldenOnDate: 'No golden hour on this day',
@@ -39,7 +41,6 @@ export const light = {
     side: 'Side-lit',
     back: 'Backlit',
     overhead: 'Top-lit',
-    unlit: 'No direct light',
   },
   calendar: {
     title: 'Choose a date',

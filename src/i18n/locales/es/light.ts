@@ -7,6 +7,8 @@ export const light: Translated<typeof english> = {
   goldenRange: 'Hora dorada {{range}}',
   goldenAt: 'Próxima hora dorada: {{time}}',
   goldenIn: 'Hora dorada en {{duration}}',
+  goldenOn: 'Horas doradas del {{date}}',
+  backToNow: 'Volver a ahora',
   goldenNow: 'Hora dorada ahora · quedan {{duration}}',
   noGoldenToday: 'Hoy no hay hora dorada',
   noGoldenOnDate: 'Ese día no hay hora dorada',
@@ -42,7 +44,6 @@ export const light: Translated<typeof english> = {
     side: 'Luz lateral',
     back: 'Contraluz',
     overhead: 'Luz cenital',
-    unlit: 'Sin luz directa',
   },
   calendar: {
     title: 'Elige una fecha',

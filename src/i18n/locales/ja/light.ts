@@ -7,6 +7,8 @@ export const light: Translated<typeof english> = {
   goldenRange: 'ゴールデンアワー {{range}}',
   goldenAt: '次のゴールデンアワー：{{time}}',
   goldenIn: 'ゴールデンアワーまで{{duration}}',
+  goldenOn: '{{date}}のゴールデンアワー',
+  backToNow: '現在に戻る',
   goldenNow: 'ゴールデンアワー中・残り{{duration}}',
   noGoldenToday: '今日はゴールデンアワーがありません',
   noGoldenOnDate: 'この日はゴールデンアワーがありません',
@@ -42,7 +44,6 @@ export const light: Translated<typeof english> = {
     side: 'サイド光',
     back: '逆光',
     overhead: 'トップライト',
-    unlit: '直射光なし',
   },
   calendar: {
     title: '日付を選ぶ',

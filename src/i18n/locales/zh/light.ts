@@ -7,6 +7,8 @@ export const light: Translated<typeof english> = {
   goldenRange: '黄金时刻 {{range}}',
   goldenAt: '下一个黄金时刻：{{time}}',
   goldenIn: '距黄金时刻还有 {{duration}}',
+  goldenOn: '{{date}}的黄金时刻',
+  backToNow: '回到现在',
   goldenNow: '正值黄金时刻 · 还剩 {{duration}}',
   noGoldenToday: '今天没有黄金时刻',
   noGoldenOnDate: '这一天没有黄金时刻',
@@ -42,7 +44,6 @@ export const light: Translated<typeof english> = {
     side: '侧光',
     back: '逆光',
     overhead: '顶光',
-    unlit: '无直射光',
   },
   calendar: {
     title: '选择日期',

@@ -2,6 +2,7 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useLightFormatters } from '@/hooks/light/useLightFormatters';
 import type { LightPlan } from '@/hooks/light/useLightPlan';
@@ -10,7 +11,7 @@ import { computeNightSky } from '@/lib/solar/nightSky';
 
 import { MoonDisc } from './MoonDisc';
 
-export const NightSkyPanel = memo(function NightSkyPanel({
+export const NightSkyCard = memo(function NightSkyCard({
   position,
   timeZone,
   dayRange,
@@ -32,7 +33,7 @@ export const NightSkyPanel = memo(function NightSkyPanel({
   ] as const;
   const isNorthern = position.lat >= 0;
   return (
-    <View className="gap-1 rounded-input bg-surfaceRaised p-3">
+    <Card className="gap-1.5 p-4">
       <View className="flex-row items-center gap-3 pb-1.5">
         <MoonDisc litFraction={sky.litFraction} isLitOnRight={sky.isWaxing === isNorthern} />
         <View className="flex-1">
@@ -52,6 +53,6 @@ export const NightSkyPanel = memo(function NightSkyPanel({
           </Text>
         </View>
       ))}
-    </View>
+    </Card>
   );
 });
