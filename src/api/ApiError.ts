@@ -20,6 +20,10 @@ export function hasStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
 }
 
+export function hasErrorCode(error: unknown, code: string): error is ApiError {
+  return error instanceof ApiError && error.code === code;
+}
+
 /** True when the same request can succeed later: no response, or a server fault. */
 export function isTransientError(error: unknown): boolean {
   return error instanceof ApiError && (error.status === null || error.status >= 500);

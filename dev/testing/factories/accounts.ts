@@ -12,6 +12,7 @@ export function createAccount(overrides: Partial<Schemas['Account']> = {}): Sche
     bio: '',
     role: 'user',
     hasActiveMembership: false,
+    isMember: false,
     memberUntil: null,
     hasPassword: false,
     language: 'en',

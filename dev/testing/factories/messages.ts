@@ -44,9 +44,11 @@ export function createNotification(
 ): Schemas['NotificationDetail'] {
   return {
     id: 'notification-1',
+    userId: 'user-1',
     kind: 'like',
     code: 'work_liked',
     params: {},
+    actorId: PEER.id,
     actor: PEER,
     targetType: 'work',
     targetId: 'target-1',

@@ -11,6 +11,7 @@ export function createCollectionDetail(
   const itemIds = [...spots, ...works].map(({ id }) => id);
   return {
     id: randomUUID(),
+    ownerId: (overrides.owner ?? AUTHOR).id,
     owner: AUTHOR,
     title: 'London at dusk',
     description: '',
@@ -38,6 +39,7 @@ export function createCommentDetail(
     targetType: 'spot',
     targetId: 'spot-1',
     parentId: null,
+    authorId: (overrides.author ?? AUTHOR).id,
     author: AUTHOR,
     body: 'Worth the climb',
     replyCount: 0,

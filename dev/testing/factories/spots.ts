@@ -29,9 +29,12 @@ export function createSpotListItem(
 export function createSpotDetail(
   overrides: Partial<Schemas['SpotDetail']> = {},
 ): Schemas['SpotDetail'] {
+  const author = overrides.author ?? { id: randomUUID(), displayName: 'Mika K.', avatarUrl: null };
   return {
     ...createSpotListItem(),
-    author: { id: randomUUID(), displayName: 'Mika K.', avatarUrl: null },
+    authorId: author.id,
+    author,
+    geohash: 'gcpuvxr1j',
     shootingDirection: null,
     description: '',
     transport: '',

@@ -5,10 +5,12 @@ import type { Schemas } from '@/api/types';
 import { createMediaDetail } from './media';
 
 export function createWork(overrides: Partial<Schemas['WorkDetail']> = {}): Schemas['WorkDetail'] {
+  const author = overrides.author ?? { id: randomUUID(), displayName: 'Mika K.', avatarUrl: null };
   const cover = createMediaDetail();
   return {
     id: randomUUID(),
-    author: { id: randomUUID(), displayName: 'Mika K.', avatarUrl: null },
+    authorId: author.id,
+    author,
     caption: 'Twenty minutes after sunset',
     cover,
     media: [cover],

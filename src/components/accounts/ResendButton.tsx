@@ -2,12 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FormError } from '@/components/forms/FormError';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useRemainingSeconds } from '@/hooks/accounts/useRemainingSeconds';
 import { describeError } from '@/i18n/errorMessages';
-
-import { FormError } from './FormError';
 
 const RESEND_DELAY_SECONDS = 30;
 

@@ -1,11 +1,10 @@
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
 import type { Comment, CommentTarget } from '@/api/comments';
-import { ComposerInput } from '@/components/forms/ComposerInput';
+import { TextComposer } from '@/components/forms/TextComposer';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useCommentComposer } from '@/hooks/comments/useCommentComposer';
@@ -28,7 +27,10 @@ export function CommentComposer({
   ...options
 }: CommentComposerProps) {
   const { t } = useTranslation();
-  const composer = useCommentComposer({ ...options, parentId: repliedComment?.id });
+  const { sendComment, ...composer } = useCommentComposer({
+    ...options,
+    parentId: repliedComment?.id,
+  });
 
   return (
     <>
@@ -45,28 +47,14 @@ export function CommentComposer({
           />
         </View>
       )}
-      {composer.errorMessage && (
-        <Text role="alert" variant="secondary" color="danger" className="px-1">
-          {composer.errorMessage}
-        </Text>
-      )}
-      <View className="flex-row items-end gap-2">
-        <ComposerInput
-          ref={inputRef}
-          autoFocus={autoFocus}
-          label={t('social.comments.add')}
-          isInvalid={composer.isTooLong}
-          value={composer.text}
-          onChangeText={composer.changeText}
-        />
-        <IconButton
-          icon={ArrowUp}
-          label={t('social.comments.send')}
-          variant="accent"
-          disabled={!composer.canSend}
-          onPress={composer.sendComment}
-        />
-      </View>
+      <TextComposer
+        {...composer}
+        label={t('social.comments.add')}
+        sendLabel={t('social.comments.send')}
+        autoFocus={autoFocus}
+        inputRef={inputRef}
+        onSend={sendComment}
+      />
     </>
   );
 }

@@ -17,7 +17,7 @@ import { usePushRegistration } from '@/hooks/messages/usePushRegistration';
 import { useThread } from '@/hooks/messages/useThreads';
 
 import { ChatSkeleton } from './ChatSkeleton';
-import { Composer } from './Composer';
+import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
 
 function PeerHeader({ peer }: { peer: Schemas['UserSummary'] }) {
@@ -53,7 +53,7 @@ export function Chat({ threadId, accountId }: { threadId: string; accountId: str
             </View>
             <BottomBar>
               {thread.canSend ? (
-                <Composer threadId={threadId} senderId={accountId} />
+                <MessageComposer threadId={threadId} senderId={accountId} />
               ) : (
                 <Notice
                   icon={MessageCircleOff}

@@ -5,7 +5,7 @@ import { SpotCover } from '@/components/spots/SpotCover';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFormatters } from '@/hooks/common/useFormatters';
+import { useFormatSpotLocation } from '@/hooks/spots/useFormatSpotLocation';
 import { useOpenSpot } from '@/hooks/spots/useOpenSpot';
 
 interface SpotCarouselProps {
@@ -15,7 +15,7 @@ interface SpotCarouselProps {
 }
 
 export function SpotCarousel({ title, action, spots }: SpotCarouselProps) {
-  const { formatCountry, formatMeters } = useFormatters();
+  const formatSpotLocation = useFormatSpotLocation();
   const openSpot = useOpenSpot();
   if (spots.length === 0) return null;
   return (
@@ -41,9 +41,7 @@ export function SpotCarousel({ title, action, spots }: SpotCarouselProps) {
               {spot.name}
             </Text>
             <Text variant="secondary" color="textMuted" numberOfLines={1}>
-              {spot.distanceM === null
-                ? formatCountry(spot.countryCode)
-                : formatMeters(spot.distanceM)}
+              {formatSpotLocation(spot)}
             </Text>
           </Touchable>
         ))}

@@ -1,19 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { HighlightedText } from '@/components/ui/HighlightedText';
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFormatters } from '@/hooks/common/useFormatters';
+import { useFormatSpotLocation } from '@/hooks/spots/useFormatSpotLocation';
 import { useOpenSpot } from '@/hooks/spots/useOpenSpot';
-import { spotTypeIcons } from '@/theme/spotTypeIcons';
-import { useTheme } from '@/theme/theme';
-import { spotTypeColors } from '@/theme/tokens';
 
 import { SpotCover } from './SpotCover';
+import { SpotTypeLine } from './SpotTypeLine';
 
 interface SpotRowProps {
   spot: Schemas['SpotSummary'] & Partial<Pick<Schemas['SpotListItem'], 'match' | 'distanceM'>>;
@@ -23,13 +19,9 @@ interface SpotRowProps {
 }
 
 export function SpotRow({ spot, onPress, trailing }: SpotRowProps) {
-  const { t } = useTranslation();
-  const { isDark } = useTheme();
-  const { formatCountry, formatMeters } = useFormatters();
+  const formatSpotLocation = useFormatSpotLocation();
   const openSpot = useOpenSpot();
   const match = spot.match ?? { text: spot.name, start: 0, end: 0 };
-  const location =
-    spot.distanceM == null ? formatCountry(spot.countryCode) : formatMeters(spot.distanceM);
   return (
     <View className="flex-row items-center gap-1">
       <Touchable
@@ -47,17 +39,7 @@ export function SpotRow({ spot, onPress, trailing }: SpotRowProps) {
               {spot.name}
             </Text>
           )}
-          <View className="flex-row items-center gap-1.5">
-            <Icon
-              icon={spotTypeIcons[spot.type]}
-              size={13}
-              color="textMuted"
-              tint={isDark ? spotTypeColors[spot.type] : undefined}
-            />
-            <Text variant="secondary" color="textMuted" numberOfLines={1} className="flex-1">
-              {t(`spots.types.${spot.type}`)} · {location}
-            </Text>
-          </View>
+          <SpotTypeLine type={spot.type} detail={formatSpotLocation(spot)} />
         </View>
       </Touchable>
       {trailing}

@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { SwitchRow } from '@/components/accounts/settings/SwitchRow';
 import { InlineError } from '@/components/layout/InlineError';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useTargetLanguages } from '@/hooks/translation/useTargetLanguages';
-import { useSettingsStore } from '@/stores/settingsStore';
 
+import { AutoTranslateSwitch } from './AutoTranslateSwitch';
 import { LanguageGroup } from './LanguageGroup';
 
 interface LanguageSheetProps {
@@ -34,7 +33,6 @@ export function LanguageSheet({ spot, selectedLanguage, onSelect, onClose }: Lan
   const { t, i18n } = useTranslation();
   const { formatLanguage } = useFormatters();
   const { query, storedLanguages, recentLanguages, otherLanguages } = useTargetLanguages(spot);
-  const translatesAutomatically = useSettingsStore((state) => state.translatesAutomatically);
   const sortedLanguages = [...otherLanguages].sort((first, second) =>
     formatLanguage(first).localeCompare(formatLanguage(second), i18n.language),
   );
@@ -50,13 +48,7 @@ export function LanguageSheet({ spot, selectedLanguage, onSelect, onClose }: Lan
   return (
     <Sheet title={t('translation.sheetTitle')} onClose={onClose}>
       <View className="border-b border-border pb-2">
-        <SwitchRow
-          label={t('accounts.settings.autoTranslate')}
-          description={t('accounts.settings.autoTranslateHint')}
-          icon={Languages}
-          value={translatesAutomatically}
-          onChange={(value) => useSettingsStore.setState({ translatesAutomatically: value })}
-        />
+        <AutoTranslateSwitch />
       </View>
       <LanguageGroup title={t('translation.recent')} languages={recentLanguages} {...groupProps} />
       <LanguageGroup

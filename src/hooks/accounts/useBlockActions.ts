@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { setUserBlocked } from '@/api/users';
 import type { MenuAction } from '@/components/ui/ActionSheet';
-import { describeError } from '@/i18n/errorMessages';
+import { showErrorToast } from '@/hooks/common/showErrorToast';
 import { requestConfirmation, showToast } from '@/stores/feedbackStore';
 
 import { requireAccount } from './requireAccount';
@@ -28,7 +28,7 @@ export function useBlockMutation() {
       // A block changes every list, marker and cover.
       await queryCache.invalidateQueries();
     },
-    onError: (error) => showToast(describeError(error)),
+    onError: showErrorToast,
   });
 }
 

@@ -1,8 +1,7 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
 
 import type { Account } from '@/api/accounts';
-import { describeError } from '@/i18n/errorMessages';
-import { showToast } from '@/stores/feedbackStore';
+import { showErrorToast } from '@/hooks/common/showErrorToast';
 
 import { useSaveAccount } from './useSaveAccount';
 
@@ -18,7 +17,7 @@ export function useNotificationPreferences(account: Account) {
     // Rapid changes reach the server in order.
     scope: { id: MUTATION_ID },
     mutationFn: (notifyPrefs: Partial<Preferences>) => saveAccount({ notifyPrefs }),
-    onError: (error) => showToast(describeError(error)),
+    onError: showErrorToast,
   });
   const pendingChanges = useMutationState({
     filters: { mutationKey: [MUTATION_ID], status: 'pending' },

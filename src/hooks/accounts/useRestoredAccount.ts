@@ -2,11 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { accountKeys, fetchAccount } from '@/api/accounts';
-import { describeError } from '@/i18n/errorMessages';
+import { showErrorToast } from '@/hooks/common/showErrorToast';
 import { createTaskQueue } from '@/lib/media/taskQueue';
 import { useServices } from '@/services/services';
 import { replaceAccount, useAccountStore } from '@/stores/accountStore';
-import { showToast } from '@/stores/feedbackStore';
 import { readStoredSession, writeStoredSession } from '@/stores/sessionStorage';
 
 import { installAuthInterceptors } from './authInterceptors';
@@ -29,9 +28,7 @@ export function useRestoredAccount(): boolean {
     });
     return useAccountStore.subscribe(({ token, account }) => {
       const session = token && account ? { token, account } : null;
-      enqueueWrite(() => writeStoredSession(keyStore, session)).catch((error) =>
-        showToast(describeError(error)),
-      );
+      enqueueWrite(() => writeStoredSession(keyStore, session)).catch(showErrorToast);
     });
   }, [keyStore]);
 

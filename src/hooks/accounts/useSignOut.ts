@@ -8,6 +8,7 @@ import { useServices } from '@/services/services';
 import { useAccountStore } from '@/stores/accountStore';
 import { useDraftStore } from '@/stores/draftStore';
 import { clearOutbox } from '@/stores/outboxStore';
+import { clearRecentSearches } from '@/stores/recentSearchStore';
 
 export function useSignOut() {
   const navigation = useNavigation();
@@ -24,6 +25,7 @@ export function useSignOut() {
       draftsByUser: { ...draftsByUser, [account.id]: undefined },
     }));
     clearOutbox(account.id);
+    clearRecentSearches();
     void queryCache.resetQueries();
     void deleteUnreferencedDraftFiles(media, 0);
     // The cache holds the images of private messages.

@@ -1,17 +1,24 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ApiError } from '@/api/ApiError';
-import { collectionDetailQuery, createCollection, updateCollection } from '@/api/collections';
+import { hasErrorCode } from '@/api/ApiError';
+import {
+  collectionDetailQuery,
+  collectionKeys,
+  createCollection,
+  deleteCollection,
+  updateCollection,
+} from '@/api/collections';
 import type { Schemas } from '@/api/types';
 import { showSubmitError } from '@/hooks/forms/showSubmitError';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
+import { useDraftSubmit } from '@/hooks/forms/useDraftSubmit';
 import { createTextSchema } from '@/i18n/validation';
+import { hasChangedValues } from '@/lib/changedValues';
 import { mergeItemIds, type ItemPreview } from '@/lib/collections/items';
 import { showToast } from '@/stores/feedbackStore';
 
-import { invalidateCollections } from './invalidateCollections';
 import { useItemPreview } from './useItemPreview';
 
 export const MAX_TITLE_LENGTH = 60;
@@ -36,6 +43,19 @@ export interface CollectionFormOptions {
   onSaved: (collection: Schemas['CollectionDetail']) => void;
 }
 
+/** A repeated create returns the first attempt's collection, so later changes need an update. */
+async function publishCollection(id: string, fields: Omit<Schemas['CollectionCreate'], 'id'>) {
+  const collection = await createCollection({ id, ...fields });
+  const { itemKind, ...editableFields } = fields;
+  if (itemKind !== collection.itemKind) {
+    await deleteCollection(id);
+    return createCollection({ id, ...fields });
+  }
+  return hasChangedValues(editableFields, collection)
+    ? updateCollection(id, editableFields)
+    : collection;
+}
+
 export function useCollectionForm({ collection, initialItem, onSaved }: CollectionFormOptions) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
@@ -58,7 +78,7 @@ export function useCollectionForm({ collection, initialItem, onSaved }: Collecti
   async function saveCollection({ title, description, itemKind, items, baseItemIds }: Values) {
     const itemIds = items.map((item) => item.id);
     if (!collection) {
-      return createCollection({ id: draft.draftId, title, description, itemKind, itemIds });
+      return publishCollection(draft.draftId, { title, description, itemKind, itemIds });
     }
     const current = await queryClient.fetchQuery({
       ...collectionDetailQuery(collection.id),
@@ -71,8 +91,8 @@ export function useCollectionForm({ collection, initialItem, onSaved }: Collecti
     });
   }
 
-  function handleError(error: Error): void {
-    if (error instanceof ApiError && error.code === 'unknown_item') {
+  function handleError(error: unknown): void {
+    if (hasErrorCode(error, 'unknown_item')) {
       const availableItems = form.getValues('items').filter(({ id }) => !(id in error.fields));
       form.setValue('items', availableItems);
       showToast(t('social.form.removedItems'));
@@ -81,20 +101,18 @@ export function useCollectionForm({ collection, initialItem, onSaved }: Collecti
     }
   }
 
-  const mutation = useMutation({
-    mutationFn: saveCollection,
-    onSuccess: (savedCollection) => {
-      draft.deleteDraft();
-      queryClient.setQueryData(collectionDetailQuery(savedCollection.id).queryKey, savedCollection);
-      void invalidateCollections(queryClient);
-    },
+  const submitValues = useDraftSubmit({
+    deleteDraft: draft.deleteDraft,
+    saveResource: saveCollection,
+    getDetailKey: collectionKeys.detail,
+    closeForm: onSaved,
     onError: handleError,
   });
 
   return {
     form,
     draft,
-    isSubmitting: mutation.isPending,
-    submitForm: form.handleSubmit((values) => mutation.mutate(values, { onSuccess: onSaved })),
+    isSubmitting: form.formState.isSubmitting,
+    submitForm: form.handleSubmit(submitValues),
   };
 }

@@ -1,11 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { setCollectionItem } from '@/api/collections';
+import { collectionKeys, setCollectionItem } from '@/api/collections';
+import { saveKeys } from '@/api/reactions';
 import type { Schemas } from '@/api/types';
-import { describeError } from '@/i18n/errorMessages';
-import { showToast } from '@/stores/feedbackStore';
-
-import { invalidateCollections } from './invalidateCollections';
+import { showErrorToast } from '@/hooks/common/showErrorToast';
 
 /** Whether `choice` contains the item. A change shows at once, and reverts if it fails. */
 export function useCollectionMembership(choice: Schemas['CollectionChoice'], itemId: string) {
@@ -14,8 +12,12 @@ export function useCollectionMembership(choice: Schemas['CollectionChoice'], ite
     // Mutations of one scope run in turn, so that the last tap wins.
     scope: { id: `collection:${choice.id}` },
     mutationFn: (isIncluded: boolean) => setCollectionItem(choice.id, itemId, isIncluded),
-    onSuccess: () => invalidateCollections(queryClient),
-    onError: (error) => showToast(describeError(error)),
+    onSuccess: () => {
+      void queryClient.invalidateQueries({ queryKey: saveKeys.all });
+      // Awaited, so that the mutation stays pending until `choice` holds the new value.
+      return queryClient.invalidateQueries({ queryKey: collectionKeys.all });
+    },
+    onError: showErrorToast,
   });
   const isIncluded = mutation.isPending ? mutation.variables : choice.containsItem;
   return {

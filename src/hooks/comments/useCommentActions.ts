@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { deleteComment, type Comment } from '@/api/comments';
 import type { MenuAction } from '@/components/ui/ActionSheet';
 import { useAccount } from '@/hooks/accounts/useAccount';
+import { showErrorToast } from '@/hooks/common/showErrorToast';
 import { useReportActions } from '@/hooks/moderation/useReportActions';
-import { describeError } from '@/i18n/errorMessages';
-import { requestConfirmation, showToast } from '@/stores/feedbackStore';
+import { requestConfirmation } from '@/stores/feedbackStore';
 
 import { invalidateComments } from './invalidateComments';
 
@@ -23,7 +23,7 @@ export function useCommentActions(comment: Comment): MenuAction[] {
   });
   const deletion = useMutation({
     mutationFn: ({ id }: Comment) => deleteComment(id),
-    onError: (error) => showToast(describeError(error)),
+    onError: showErrorToast,
     onSettled: () => invalidateComments(queryClient, comment),
   });
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { describeError } from '@/i18n/errorMessages';
-import { showToast } from '@/stores/feedbackStore';
 import { useTheme } from '@/theme/theme';
+
+import { showErrorToast } from './showErrorToast';
 
 /** Pull to refresh. The spinner shows for a pull only, not for a background refetch. */
 export function useRefreshControl(refetch: () => Promise<{ error: unknown }>) {
@@ -14,7 +14,7 @@ export function useRefreshControl(refetch: () => Promise<{ error: unknown }>) {
     setIsRefreshing(true);
     const { error } = await refetch();
     setIsRefreshing(false);
-    if (error) showToast(describeError(error));
+    if (error) showErrorToast(error);
   }
 
   return (

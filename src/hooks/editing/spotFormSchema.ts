@@ -19,11 +19,9 @@ const MIN_NAME_LENGTH = 2;
 
 /** Null while the form is open, and required to publish. */
 function requireChoice<Value extends string | object>(choice: 'type' | 'position' | 'countryCode') {
-  return z
-    .custom<Value | null>()
-    .refine((value): value is Value => value !== null, {
-      error: () => i18n.t(`editing.required.${choice}`),
-    });
+  return z.custom<Value | null>().refine((value): value is Value => value !== null, {
+    error: () => i18n.t(`editing.required.${choice}`),
+  });
 }
 
 export const spotFormSchema = z.object({
@@ -67,15 +65,4 @@ export function createFormValues(
     notes: spot?.notes ?? '',
     baseSpot: spot,
   };
-}
-
-/** The entries of `values` that differ from `baseValues`. */
-export function selectChangedValues<Values extends object>(
-  values: Values,
-  baseValues: Values,
-): Partial<Values> {
-  const entries = Object.entries(values).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(baseValues[name as keyof Values]),
-  );
-  return Object.fromEntries(entries) as Partial<Values>;
 }

@@ -1,20 +1,19 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { invalidateContent } from '@/api/contentCache';
 import { revertRevision } from '@/api/spotEditing';
-import { describeError } from '@/i18n/errorMessages';
-import { requestConfirmation, showToast } from '@/stores/feedbackStore';
-
-import { useInvalidateSpots } from './useInvalidateSpots';
+import { showErrorToast } from '@/hooks/common/showErrorToast';
+import { requestConfirmation } from '@/stores/feedbackStore';
 
 /** Returns a function that reverts a revision of the spot, after confirmation. */
 export function useRevertRevision(spotId: string): (number: number) => void {
   const { t } = useTranslation();
-  const invalidateSpots = useInvalidateSpots();
+  const queryClient = useQueryClient();
   const { mutate } = useMutation({
     mutationFn: (number: number) => revertRevision(spotId, number),
-    onSuccess: invalidateSpots,
-    onError: (error) => showToast(describeError(error)),
+    onSuccess: () => invalidateContent(queryClient),
+    onError: showErrorToast,
   });
   return (number) =>
     requestConfirmation({

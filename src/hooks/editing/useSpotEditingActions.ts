@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { deleteSpot } from '@/api/spotEditing';
@@ -10,26 +8,13 @@ import type { Schemas } from '@/api/types';
 import type { MenuAction } from '@/components/ui/ActionSheet';
 import { requireAccount } from '@/hooks/accounts/requireAccount';
 import { useAccount } from '@/hooks/accounts/useAccount';
-import { describeError } from '@/i18n/errorMessages';
-import { requestConfirmation, showToast } from '@/stores/feedbackStore';
-
-import { useInvalidateSpots } from './useInvalidateSpots';
+import { useDeleteAction } from '@/hooks/common/useDeleteAction';
 
 /** Edit or Suggest edit, Edit history and, for the author, Delete. */
 export function useSpotEditingActions(spot: Schemas['SpotDetail']): MenuAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAuthor = useAccount()?.id === spot.author.id;
-  const invalidateSpots = useInvalidateSpots();
-  const deletion = useMutation({
-    mutationFn: () => deleteSpot(spot.id),
-    onSuccess: () => {
-      if (navigation.isFocused()) navigation.goBack();
-      invalidateSpots();
-      showToast(t('editing.deleted'));
-    },
-    onError: (error) => showToast(describeError(error)),
-  });
 
   const editAction = {
     label: t(isAuthor ? 'editing.editSpot' : 'editing.suggestEdit'),
@@ -42,17 +27,11 @@ export function useSpotEditingActions(spot: Schemas['SpotDetail']): MenuAction[]
     icon: History,
     onPress: () => navigation.navigate('SpotHistory', { spotId: spot.id }),
   };
-  const deleteAction = {
+  const deleteAction = useDeleteAction({
     label: t('editing.deleteSpot'),
-    icon: Trash,
-    isDestructive: true,
-    onPress: () =>
-      requestConfirmation({
-        title: t('editing.deleteTitle'),
-        message: t('editing.deleteMessage'),
-        confirmLabel: t('common.delete'),
-        onConfirm: () => deletion.mutate(),
-      }),
-  };
+    confirmation: { title: t('editing.deleteTitle'), message: t('editing.deleteMessage') },
+    successMessage: t('editing.deleted'),
+    deleteResource: () => deleteSpot(spot.id),
+  });
   return isAuthor ? [editAction, historyAction, deleteAction] : [editAction, historyAction];
 }

@@ -2,33 +2,39 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
-import { ApiError } from '@/api/ApiError';
+import { hasErrorCode, isRemovedError } from '@/api/ApiError';
 import { createSpot, editSpot } from '@/api/spotEditing';
 import { spotDetailQuery, spotKeys } from '@/api/spots';
 import type { Schemas } from '@/api/types';
+import { showErrorToast } from '@/hooks/common/showErrorToast';
 import { showSubmitError } from '@/hooks/forms/showSubmitError';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
+import { useDraftSubmit } from '@/hooks/forms/useDraftSubmit';
+import { hasChangedValues, selectChangedValues } from '@/lib/changedValues';
 import { showToast } from '@/stores/feedbackStore';
 
 import {
   createFormValues,
-  selectChangedValues,
   spotFormSchema,
   type SpotFormOutput,
   type SpotFormValues,
 } from './spotFormSchema';
-import { useInvalidateSpots } from './useInvalidateSpots';
 
 export type SpotForm = UseFormReturn<SpotFormValues, unknown, SpotFormOutput>;
 
+/** A repeated create returns the first attempt's spot, so later changes follow as an edit. */
 async function saveSpot(draftId: string, { baseSpot, position, ...values }: SpotFormOutput) {
   const fields = { ...values, ...position };
-  // A repeated create returns the first attempt's spot, so later changes follow as an edit.
-  const storedSpot = baseSpot ?? (await createSpot({ id: draftId, ...fields }));
+  const storedSpot =
+    baseSpot ??
+    (await createSpot({ id: draftId, ...fields }).catch((error: unknown) => {
+      // The first attempt's spot was deleted since, and its tombstone keeps the id.
+      if (!isRemovedError(error)) throw error;
+      return createSpot(fields);
+    }));
+  if (!baseSpot && !hasChangedValues(fields, storedSpot)) return storedSpot;
   const changes = selectChangedValues(fields, storedSpot);
-  if (!baseSpot && Object.keys(changes).length === 0) return storedSpot;
   return editSpot(storedSpot.id, { baseRevision: storedSpot.revision, ...changes });
 }
 
@@ -37,7 +43,6 @@ export function useSpotForm(spot: Schemas['SpotDetail'] | null) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const invalidateSpots = useInvalidateSpots();
   const { form, draftId, ...draft } = useDraftForm({
     formKey: spot ? `spot:${spot.id}` : 'spot',
     schema: spotFormSchema,
@@ -67,26 +72,22 @@ export function useSpotForm(spot: Schemas['SpotDetail'] | null) {
     }
   }
 
-  async function submitValues(values: SpotFormOutput): Promise<void> {
-    Keyboard.dismiss();
-    try {
-      const savedSpot = await saveSpot(draftId, values);
-      draft.deleteDraft();
-      invalidateSpots();
-      queryClient.setQueryData(spotKeys.detail(savedSpot.id), savedSpot);
-      showToast(t(spot ? 'editing.saved' : 'editing.published'));
-      if (!navigation.isFocused()) return;
+  const submitValues = useDraftSubmit({
+    deleteDraft: draft.deleteDraft,
+    saveResource: (values: SpotFormOutput) => saveSpot(draftId, values),
+    successMessage: t(spot ? 'editing.saved' : 'editing.published'),
+    getDetailKey: spotKeys.detail,
+    closeForm({ id }) {
       if (spot) navigation.goBack();
-      else navigation.dispatch(StackActions.replace('SpotDetail', { spotId: savedSpot.id }));
-    } catch (error) {
+      else navigation.dispatch(StackActions.replace('SpotDetail', { spotId: id }));
+    },
+    async onError(error, { baseSpot }) {
       showSubmitError(form, error);
-      if (values.baseSpot && error instanceof ApiError && error.code === 'edit_conflict') {
-        await rebaseEdit(values.baseSpot, Object.keys(error.fields)).catch((rebaseError) =>
-          showSubmitError(form, rebaseError),
-        );
+      if (baseSpot && hasErrorCode(error, 'edit_conflict')) {
+        await rebaseEdit(baseSpot, Object.keys(error.fields)).catch(showErrorToast);
       }
-    }
-  }
+    },
+  });
 
   const submitForm = form.handleSubmit(submitValues, () =>
     showToast(t('common.errors.invalid_input')),

@@ -1,8 +1,8 @@
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 
 import { ApiError } from '@/api/ApiError';
-import { describeError, translateErrorCode } from '@/i18n/errorMessages';
-import { showToast } from '@/stores/feedbackStore';
+import { showErrorToast } from '@/hooks/common/showErrorToast';
+import { translateErrorCode } from '@/i18n/errorMessages';
 
 /** Shows a refusal beside each form field that it names, and as a toast. */
 export function showSubmitError<Values extends FieldValues, Output>(
@@ -17,5 +17,5 @@ export function showSubmitError<Values extends FieldValues, Output>(
       });
     }
   }
-  showToast(describeError(error));
+  showErrorToast(error);
 }

@@ -1,4 +1,4 @@
-import { ApiError } from '@/api/ApiError';
+import { hasErrorCode } from '@/api/ApiError';
 import type { MediaPurpose } from '@/api/media';
 import type { DraftMedia } from '@/lib/media/draftMedia';
 import { useServices } from '@/services/services';
@@ -25,7 +25,7 @@ export function usePublishWithMedia(purpose: MediaPurpose = 'public'): PublishWi
 
     const result = await uploadAndPublish().catch((error: unknown) => {
       // The server deletes an upload that stays unattached for 7 days.
-      if (!(error instanceof ApiError && error.code === 'unknown_media')) throw error;
+      if (!hasErrorCode(error, 'unknown_media')) throw error;
       for (const { fileName } of items) resetUpload(fileName);
       return uploadAndPublish();
     });

@@ -1,12 +1,11 @@
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 
-import { ApiError, NETWORK_ERROR_CODE } from '@/api/ApiError';
+import { hasErrorCode, NETWORK_ERROR_CODE } from '@/api/ApiError';
 import { sendMessage } from '@/api/messageSocket';
 import { useAccount } from '@/hooks/accounts/useAccount';
+import { showErrorToast } from '@/hooks/common/showErrorToast';
 import { usePublishWithMedia } from '@/hooks/media/usePublishWithMedia';
-import { describeError } from '@/i18n/errorMessages';
-import { showToast } from '@/stores/feedbackStore';
 import { removeFromOutbox, useOutboxStore, type OutboxMessage } from '@/stores/outboxStore';
 
 import { insertMessage, refreshThreads } from './inboxCache';
@@ -50,8 +49,8 @@ export function useSendMessage(threadId: string): (message: OutboxMessage) => vo
       removeFromOutbox(message.id);
     },
     onError(error) {
-      if (error instanceof ApiError && error.code === NETWORK_ERROR_CODE) return;
-      showToast(describeError(error));
+      if (hasErrorCode(error, NETWORK_ERROR_CODE)) return;
+      showErrorToast(error);
       refreshThreads(queryCache);
     },
   });

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { createThreadQuery, openThread, threadListQuery } from '@/api/messages';
-import { describeError } from '@/i18n/errorMessages';
-import { showToast } from '@/stores/feedbackStore';
+import { showErrorToast } from '@/hooks/common/showErrorToast';
 
 export function useThreadList() {
   return useInfiniteQuery(threadListQuery);
@@ -23,6 +22,6 @@ export function useOpenThread() {
       queryCache.setQueryData(createThreadQuery(thread.id).queryKey, thread);
       navigation.navigate('Chat', { threadId: thread.id });
     },
-    onError: (error) => showToast(describeError(error)),
+    onError: showErrorToast,
   });
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextStyle } from 'react-native';
 
-import { ApiError, NETWORK_ERROR_CODE } from '@/api/ApiError';
+import { hasErrorCode, NETWORK_ERROR_CODE } from '@/api/ApiError';
 import type { Schemas } from '@/api/types';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { describeError } from '@/i18n/errorMessages';
@@ -52,7 +52,7 @@ export function useSpotTranslation(spot: Schemas['SpotDetail']): SpotTranslation
 
   const texts = useTranslatedTexts(spot, requestedLanguage, (error) => {
     setChosenLanguage(null);
-    const isNetworkError = error instanceof ApiError && error.code === NETWORK_ERROR_CODE;
+    const isNetworkError = hasErrorCode(error, NETWORK_ERROR_CODE);
     showToast(isNetworkError && !isOnline ? t('translation.offline') : describeError(error));
   });
   const isRightToLeftText = isRightToLeft((texts && requestedLanguage) ?? spot.sourceLang);

@@ -1,17 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { createWork, updateWork, workKeys } from '@/api/works';
 import { showSubmitError } from '@/hooks/forms/showSubmitError';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
+import { useDraftSubmit } from '@/hooks/forms/useDraftSubmit';
 import { usePublishWithMedia } from '@/hooks/media/usePublishWithMedia';
+import { hasChangedValues } from '@/lib/changedValues';
 import { formatParameterTexts } from '@/lib/works/parameterTexts';
 import { showToast } from '@/stores/feedbackStore';
 
-import { useInvalidateWorks } from './useInvalidateWorks';
 import { workCreateSchema, workEditSchema, type WorkFormOutput } from './workFormSchema';
 
 export interface WorkFormSource {
@@ -27,19 +26,16 @@ function getFormKey({ work, spot }: WorkFormSource): string {
 }
 
 /** A repeated create returns the first attempt's work, so later changes need an update. */
-async function publishWork(id: string, mediaIds: string[], fields: Schemas['WorkUpdate']) {
-  const work = await createWork({ id, mediaIds, ...fields });
-  const storedFields: Record<string, unknown> = work;
-  const isCurrent = Object.entries(fields).every(([name, value]) => storedFields[name] === value);
-  return isCurrent ? work : updateWork(id, fields);
+async function publishWork(id: string, fields: Omit<Schemas['WorkCreate'], 'id'>) {
+  const work = await createWork({ id, ...fields });
+  const storedFields = { ...work, mediaIds: work.media.map((media) => media.id) };
+  return hasChangedValues(fields, storedFields) ? updateWork(id, fields) : work;
 }
 
 export function useWorkForm(source: WorkFormSource) {
   const { work } = source;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
-  const invalidateWorks = useInvalidateWorks();
   const publishWithMedia = usePublishWithMedia();
   const { form, draftId, ...draft } = useDraftForm({
     formKey: getFormKey(source),
@@ -55,27 +51,23 @@ export function useWorkForm(source: WorkFormSource) {
 
   function saveWork({ media, spot, ...texts }: WorkFormOutput) {
     const fields = { ...texts, spotId: spot?.id ?? null };
-    if (!work) return publishWithMedia(media, (mediaIds) => publishWork(draftId, mediaIds, fields));
+    if (!work)
+      return publishWithMedia(media, (mediaIds) => publishWork(draftId, { ...fields, mediaIds }));
     // The form shows no spot while the linked one is hidden; that link must survive the edit.
     return updateWork(work.id, spot?.id === work.spot?.id ? texts : fields);
   }
 
-  async function submitValues(values: WorkFormOutput): Promise<void> {
-    Keyboard.dismiss();
-    try {
-      const savedWork = await saveWork(values);
-      draft.deleteDraft();
-      invalidateWorks();
-      queryClient.setQueryData(workKeys.detail(savedWork.id), savedWork);
-      showToast(t(work ? 'works.form.saved' : 'works.form.published'));
-      // Uploads can outlast the screen.
-      if (!navigation.isFocused()) return;
+  const submitValues = useDraftSubmit({
+    deleteDraft: draft.deleteDraft,
+    saveResource: saveWork,
+    successMessage: t(work ? 'works.form.saved' : 'works.form.published'),
+    getDetailKey: workKeys.detail,
+    closeForm({ id }) {
       if (work) navigation.goBack();
-      else navigation.dispatch(StackActions.replace('WorkDetail', { workId: savedWork.id }));
-    } catch (error) {
-      showSubmitError(form, error);
-    }
-  }
+      else navigation.dispatch(StackActions.replace('WorkDetail', { workId: id }));
+    },
+    onError: (error) => showSubmitError(form, error),
+  });
 
   const submitForm = form.handleSubmit(submitValues, (errors) =>
     showToast(errors.media?.message ?? t('common.errors.invalid_input')),

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Account } from '@/api/accounts';
-import { FormError } from '@/components/accounts/FormError';
 import { AvatarField } from '@/components/accounts/profile/AvatarField';
+import { FormError } from '@/components/forms/FormError';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Button } from '@/components/ui/Button';

@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import type { Account } from '@/api/accounts';
 import { useAccountStore } from '@/stores/accountStore';
 import { setDraft, useDraftStore } from '@/stores/draftStore';
+import { addRecentSearch, useRecentSearchStore } from '@/stores/recentSearchStore';
 import { readStoredSession, writeStoredSession } from '@/stores/sessionStorage';
 
 const user = userEvent.setup();
@@ -109,6 +110,17 @@ describe('settings', () => {
     await screen.findByRole('button', { name: 'Sign in' });
     expect(await readStoredSession(services.keyStore)).toBeNull();
     expect(JSON.stringify(useDraftStore.getState())).not.toContain('Secret cove');
+  });
+
+  it('clears the recent searches at sign-out', async () => {
+    await openSettings(new FakeApi());
+    addRecentSearch('Secret cove');
+    await pressButton('Sign out');
+
+    await confirmDialog('Sign out?', 'Sign out');
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(useRecentSearchStore.getState().queries).toEqual([]);
   });
 
   it('deletes the account only after the code and the button', async () => {

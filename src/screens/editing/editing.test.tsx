@@ -1,7 +1,7 @@
 import { createAccount, signInAs } from '@dev/testing/factories/accounts';
 import { createSpotDetail } from '@dev/testing/factories/spots';
 import { createApiError, createNetworkError, createPage, FakeApi } from '@dev/testing/FakeApi';
-import { renderApp, setDeviceOnline } from '@dev/testing/renderApp';
+import { getCurrentRoute, renderApp, setDeviceOnline } from '@dev/testing/renderApp';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
@@ -83,6 +83,20 @@ describe('a new spot', () => {
       ]),
     );
   });
+
+  it('is published anew when the first attempt’s spot was deleted', async () => {
+    setDraft(signInAs().id, 'spot', COMPLETE_DRAFT);
+    const api = new FakeApi();
+    api.on('post', '/spots', ({ body }) => {
+      if (body.id === COMPLETE_DRAFT.id) throw createApiError(404, 'not_found');
+      return createSpotDetail({ ...body, sourceLang: 'en' });
+    });
+    const { user } = await renderForm(api);
+
+    await user.press(screen.getByRole('button', { name: 'Publish' }));
+
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('SpotDetail'));
+  });
 });
 
 describe('an edit that conflicts', () => {
@@ -127,7 +141,9 @@ describe('edit history', () => {
   async function renderHistory() {
     const revision: Schemas['SpotRevisionDetail'] = {
       id: 'revision-1',
+      spotId: 'spot-1',
       number: 1,
+      editorId: null,
       editor: null,
       changedFields: ['type'],
       before: { type: 'urban' },

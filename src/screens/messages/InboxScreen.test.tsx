@@ -5,6 +5,8 @@ import {
   createThread,
   THREAD_ID,
 } from '@dev/testing/factories/messages';
+import { createCommentDetail } from '@dev/testing/factories/social';
+import { createWork } from '@dev/testing/factories/works';
 import { createApiError, createPage, FakeApi } from '@dev/testing/FakeApi';
 import { createFakeServices } from '@dev/testing/fakeServices';
 import { getLatestSocket } from '@dev/testing/mocks/socketClient';
@@ -12,6 +14,7 @@ import { getCurrentRoute, renderApp } from '@dev/testing/renderApp';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { commentKeys } from '@/api/comments';
 import { useAccountStore } from '@/stores/accountStore';
 
 const account = createAccount();
@@ -93,6 +96,25 @@ describe('inbox', () => {
       name: expectedRoute,
       params: { [`${targetType}Id`]: 'target-1' },
     });
+  });
+
+  it('shows a comment that is newer than the cached copy of its target', async () => {
+    const api = createApi();
+    const notification = createNotification({ code: 'comment_added' });
+    const comment = createCommentDetail();
+    api.on('get', '/notifications', () => createPage([notification]));
+    api.on('get', '/works/{work_id}', () => createWork({ id: 'target-1' }));
+    api.on('get', '/comments', () => ({ ...createPage([comment]), commentCount: 1 }));
+    const { user, queryCache } = await renderInbox(api);
+    queryCache.setQueryData(commentKeys.list({ targetType: 'work', targetId: 'target-1' }), {
+      pages: [{ ...createPage([]), commentCount: 0 }],
+      pageParams: [undefined],
+    });
+    await user.press(screen.getByRole('tab', { name: 'Notifications' }));
+
+    await user.press(await screen.findByText('Mika K. commented on your work'));
+
+    expect(await screen.findByText(comment.body)).toBeOnTheScreen();
   });
 });
 

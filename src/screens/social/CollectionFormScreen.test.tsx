@@ -37,7 +37,10 @@ describe('a new collection', () => {
 
   it('is published with the items in the order they were picked', async () => {
     const api = createApi();
-    const postCollection = api.on('post', '/collections', () => collection);
+    const postCollection = api.on('post', '/collections', ({ body }) => ({
+      ...collection,
+      ...body,
+    }));
     const { user } = await fillForm(api);
 
     await user.press(await findButton('Publish'));
@@ -46,6 +49,21 @@ describe('a new collection', () => {
     expect(postCollection.mock.calls[0]?.[0].body).toMatchObject({
       title: 'London',
       itemKind: 'spot',
+      itemIds: [hill.id, bridge.id],
+    });
+  });
+
+  it('applies the changes made after a lost response', async () => {
+    const api = createApi();
+    api.on('post', '/collections', () => collection);
+    const patchCollection = api.on('patch', '/collections/{collection_id}', () => collection);
+    const { user } = await fillForm(api);
+
+    await user.press(await findButton('Publish'));
+
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('CollectionDetail'));
+    expect(patchCollection.mock.lastCall?.[0].body).toMatchObject({
+      title: 'London',
       itemIds: [hill.id, bridge.id],
     });
   });

@@ -29,6 +29,12 @@ describe('Discover', () => {
     expect(getCurrentRoute()).toMatchObject({ name: 'SpotDetail', params: { spotId: spot.id } });
   });
 
+  it('shows a card’s distance in the unit of the device’s locale', async () => {
+    await renderApp(createApi([createSpotListItem({ distanceM: 2400 })]));
+
+    expect(await screen.findByText(/^1\.5 mi · England/)).toBeOnTheScreen();
+  });
+
   it('invites the first spot when there is none', async () => {
     await renderApp(createApi([]));
 

@@ -8,10 +8,12 @@ import { createSpotDetail, createSpotListItem } from '@dev/testing/factories/spo
 import { createWork } from '@dev/testing/factories/works';
 import { createApiError, createNetworkError, createPage, FakeApi } from '@dev/testing/FakeApi';
 import { renderApp, setDeviceOnline } from '@dev/testing/renderApp';
+import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
 import type { PickedFile } from '@/lib/media/draftMedia';
+import { navigationRef } from '@/navigation/RootStack';
 import type { WorkRoutes } from '@/navigation/routes/workRoutes';
 
 const account = createAccount();
@@ -69,6 +71,18 @@ describe('Work detail', () => {
     expect(updateWork.mock.calls[0]?.[0].body).not.toHaveProperty('spotId');
   });
 
+  it('confirms a deletion whose first response was lost', async () => {
+    const { api } = await renderDetail({ author: account });
+    api.on('delete', '/works/{work_id}', () => Promise.reject(createApiError(404, 'not_found')));
+    act(() => navigationRef.dispatch(StackActions.push('WorkDetail', { workId: 'work-2' })));
+
+    await pressButton('More actions');
+    await pressButton('Delete');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Work deleted')).toBeOnTheScreen();
+  });
+
   it('keeps the work and says why when the deletion fails', async () => {
     const { work } = await renderDetail({ author: account });
 
@@ -87,7 +101,9 @@ describe('work form', () => {
     mockMediaUploads(api);
     api.on('get', '/comments', () => ({ ...createPage([]), commentCount: 0 }));
     api.on('get', '/spots/{spot_id}', ({ path }) => createSpotDetail({ id: path.spot_id }));
-    const postWork = api.on('post', '/works', ({ body }) => createWork(body));
+    const postWork = api.on('post', '/works', ({ body }) =>
+      createWork({ ...body, media: body.mediaIds.map((id) => createMediaDetail({ id })) }),
+    );
     signInAs(account);
     const { services, unmount } = await renderApp({ api, route: { name: 'WorkForm', params } });
     await screen.findByLabelText('Caption');
@@ -202,6 +218,22 @@ describe('work form', () => {
 
     expect((await publishWork())?.id).toBe(firstBody?.id);
     expect(updateWork.mock.lastCall?.[0].body.caption).toBe('Second attempt');
+  });
+
+  it('adds a photo that was picked after a lost response', async () => {
+    const { api, postWork, addFiles, publishWork } = await renderForm();
+    postWork.mockRejectedValueOnce(createNetworkError());
+    const updateWork = api.on('patch', '/works/{work_id}', () => createWork());
+    await addFiles(createPickedFile());
+    await pressButton('Publish');
+    await screen.findByText(/^Can’t reach Standpoint/);
+    const media = [createMediaDetail({ id: 'media-1' })];
+    postWork.mockResolvedValue(createWork({ caption: '', media }));
+
+    await addFiles(createPickedFile());
+    await publishWork();
+
+    expect(updateWork.mock.lastCall?.[0].body.mediaIds).toEqual(['media-1', 'media-2']);
   });
 
   it('says that the linked spot was removed', async () => {

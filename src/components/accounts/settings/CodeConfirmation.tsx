@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { FormError } from '@/components/forms/FormError';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useCodeEntry } from '@/hooks/accounts/useCodeEntry';
 
 import { CodeField } from '../CodeField';
-import { FormError } from '../FormError';
 import { ResendButton } from '../ResendButton';
 
 interface CodeConfirmationProps<Name extends string> {

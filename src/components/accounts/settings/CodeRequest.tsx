@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { FormError } from '@/components/forms/FormError';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-
-import { FormError } from '../FormError';
 
 interface CodeRequestProps {
   title: string;

@@ -1,15 +1,14 @@
 import Globe from 'lucide-react-native/icons/globe';
-import Languages from 'lucide-react-native/icons/languages';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
 
+import { AutoTranslateSwitch } from '@/components/translation/AutoTranslateSwitch';
 import { useSelectLanguage } from '@/hooks/accounts/useSelectLanguage';
 import { UI_LANGUAGE_NAMES, type UiLanguage } from '@/i18n/languages';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { OptionRow } from './OptionRow';
 import { SettingsSection } from './SettingsSection';
-import { SwitchRow } from './SwitchRow';
 
 const LANGUAGE_OPTIONS = Object.entries(UI_LANGUAGE_NAMES).map(([value, label]) => ({
   value: value as UiLanguage,
@@ -18,7 +17,7 @@ const LANGUAGE_OPTIONS = Object.entries(UI_LANGUAGE_NAMES).map(([value, label]) 
 
 export function PreferencesSection() {
   const { t } = useTranslation();
-  const { language, theme, translatesAutomatically } = useSettingsStore();
+  const { language, theme } = useSettingsStore();
   const selectLanguage = useSelectLanguage();
   const deviceLabel = t('accounts.settings.followDevice');
 
@@ -42,13 +41,7 @@ export function PreferencesSection() {
         value={theme}
         onSelect={(value) => useSettingsStore.setState({ theme: value })}
       />
-      <SwitchRow
-        label={t('accounts.settings.autoTranslate')}
-        description={t('accounts.settings.autoTranslateHint')}
-        icon={Languages}
-        value={translatesAutomatically}
-        onChange={(value) => useSettingsStore.setState({ translatesAutomatically: value })}
-      />
+      <AutoTranslateSwitch />
     </SettingsSection>
   );
 }

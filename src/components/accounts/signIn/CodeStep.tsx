@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { sendSignInCode, signInWithCode } from '@/api/accounts';
 import type { Schemas } from '@/api/types';
+import { FormError } from '@/components/forms/FormError';
 import { Button } from '@/components/ui/Button';
 import { useCodeEntry } from '@/hooks/accounts/useCodeEntry';
 
 import { CodeField } from '../CodeField';
-import { FormError } from '../FormError';
 import { ResendButton } from '../ResendButton';
 import { SignInStep } from './SignInStep';
 

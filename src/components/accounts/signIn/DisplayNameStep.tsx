@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { FormError } from '@/components/forms/FormError';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Button } from '@/components/ui/Button';
 import { displayNameSchema, MAX_DISPLAY_NAME_LENGTH } from '@/hooks/accounts/accountSchemas';
 import { useAccountForm } from '@/hooks/accounts/useAccountForm';
 import { useSaveAccount } from '@/hooks/accounts/useSaveAccount';
 
-import { FormError } from '../FormError';
 import { SignInStep } from './SignInStep';
 
 export function DisplayNameStep({ onSaved }: { onSaved: () => void }) {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { sendSignInCode } from '@/api/accounts';
+import { FormError } from '@/components/forms/FormError';
 import { Button } from '@/components/ui/Button';
 import { emailSchema } from '@/hooks/accounts/accountSchemas';
 import { useAccountForm } from '@/hooks/accounts/useAccountForm';
 
 import { EmailField } from '../EmailField';
-import { FormError } from '../FormError';
 import { SignInStep } from './SignInStep';
 
 interface EmailStepProps {

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { signInWithPassword } from '@/api/accounts';
 import type { Schemas } from '@/api/types';
+import { FormError } from '@/components/forms/FormError';
 import { Button } from '@/components/ui/Button';
 import { passwordSignInSchema } from '@/hooks/accounts/accountSchemas';
 import { useAccountForm } from '@/hooks/accounts/useAccountForm';
 
 import { EmailField } from '../EmailField';
-import { FormError } from '../FormError';
 import { PasswordField } from '../PasswordField';
 import { SignInStep } from './SignInStep';
 

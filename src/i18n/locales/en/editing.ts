@@ -55,6 +55,7 @@ export const editing = {
   errors: {
     edit_conflict: 'Someone changed this while you were editing. Check it, then save again.',
     revision_superseded: 'Later edits have already replaced all of this one.',
+    edit_not_allowed: 'You can’t edit this spot.',
     blank_text: 'This can’t be empty.',
   },
 };

@@ -59,6 +59,7 @@ export const editing: Translated<typeof english> = {
   errors: {
     edit_conflict: 'Alguien lo cambió mientras editabas. Revísalo y guarda de nuevo.',
     revision_superseded: 'Otros cambios posteriores ya han sustituido este.',
+    edit_not_allowed: 'No puedes editar este lugar.',
     blank_text: 'Este campo no puede quedar vacío.',
   },
 };

@@ -56,6 +56,7 @@ export const editing: Translated<typeof english> = {
   errors: {
     edit_conflict: '編集中にほかの人が変更しました。確認して、もう一度保存してください。',
     revision_superseded: 'この編集は、その後の編集ですべて置き換えられています。',
+    edit_not_allowed: 'このスポットは編集できません。',
     blank_text: '入力してください。',
   },
 };

@@ -53,6 +53,7 @@ export const editing: Translated<typeof english> = {
   errors: {
     edit_conflict: '你编辑期间有人修改了此内容。请检查后再次保存。',
     revision_superseded: '这次修改已被之后的修改全部覆盖。',
+    edit_not_allowed: '你无法编辑此机位。',
     blank_text: '此项不能为空。',
   },
 };
