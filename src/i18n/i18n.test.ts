@@ -24,7 +24,7 @@ it.each([
   ['en', 1, '1 spot'],
   ['en', 1200, '1,200 spots'],
   ['es', 1, '1 lugar'],
-  ['ja', 1, '1件のスポット'],
+  ['ja', 1, '1スポット'],
 ])('pluralises a count in %s', (language, count, expectedText) => {
   expect(i18n.t('spots.count', { lng: language, count })).toBe(expectedText);
 });
