@@ -50,11 +50,11 @@ class SpotTerm(SpotFilterColumns, Base):
 def create_geohash_index(*filter_columns: str) -> Index:
     other_columns = [name for name in ("type", "country_code") if name not in filter_columns]
     return Index(
-        None,
+        "_".join(["ix_spot_positions", *filter_columns, "cells"]),
         *filter_columns,
         "geohash",
         postgresql_include=["lat", "lng", "spot_id", "author_id", *other_columns],
-        postgresql_where=IS_ACTIVE,
+        postgresql_where=text(f"{IS_ACTIVE.text} AND geohash IS NOT NULL"),
     )
 
 
@@ -72,7 +72,11 @@ def create_distance_index(
 
 
 class SpotPosition(SpotFilterColumns, Base):
-    """Apart from `spots`, so that a changing counter rewrites none of the spatial indexes."""
+    """Apart from `spots`, so that a changing counter rewrites none of the spatial indexes.
+
+    No column is nullable. An index's `IS NOT NULL` predicate is implied only by a query that
+    filters on that column, which keeps the planner from choosing the index for other queries.
+    """
 
     __tablename__ = "spot_positions"
     __table_args__ = (
@@ -84,8 +88,6 @@ class SpotPosition(SpotFilterColumns, Base):
         create_distance_index("_in_world"),
         # A scan of one partial index reads a quarter of the pages that a key column would need.
         *(create_distance_index(f"_{name}", where=f"type = '{name}'") for name in SpotType),
-        # GiST cost estimates ignore column order. Only a query that filters by a column implies
-        # IS NOT NULL, so these predicates keep other queries off the index.
         create_distance_index("_in_country", "country_code", where="country_code IS NOT NULL"),
         create_distance_index(
             "_of_type_in_country",
