@@ -44,7 +44,13 @@ def create_worker(settings: Settings, providers: Providers) -> Celery:
     database_url = make_url(settings.database_url).set(drivername="postgresql+psycopg")
     postgresql_broker_url = f"sqla+{database_url.render_as_string(hide_password=False)}"
     worker = Celery("standpoint", broker=settings.redis_url or postgresql_broker_url)
-    worker.conf.task_ignore_result = True
+    worker.conf.update(
+        task_ignore_result=True,
+        beat_scheduler="standpoint.core.beat_scheduler:ReconnectingScheduler",
+        # By default the worker exits after 100 failed attempts to reconnect.
+        broker_connection_max_retries=None,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
+    )
 
     async def run_task(task: PeriodicTask[Providers]) -> None:
         # An asyncpg pool belongs to one event loop, and each run has its own loop.
@@ -72,5 +78,6 @@ def create_worker(settings: Settings, providers: Providers) -> Celery:
     for task in PERIODIC_TASKS:
         schedule_task(task)
     if settings.redis_url is None:
+        worker.conf.broker_transport_options = {"pool_pre_ping": True}
         schedule_task(PeriodicTask(delete_consumed_broker_messages, timedelta(hours=1)))
     return worker

@@ -1,7 +1,6 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from sqlalchemy import make_url
 from sqlalchemy.ext.asyncio import (
     AsyncConnection,
     AsyncEngine,
@@ -13,18 +12,27 @@ from sqlalchemy.ext.asyncio import (
 from standpoint.core.events import EventBus
 
 POOL_SIZE = 10
+# A request that waits longer for a new or a pooled connection gets a 503.
+CONNECTION_TIMEOUT_SECONDS = 15
+# JIT compilation costs more than any of this server's short queries.
+# The default page cost models a spinning disk, and prefers sorting to an ordered index.
+SERVER_SETTINGS = {"jit": "off", "random_page_cost": "1.1"}
 
 
 def create_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
-        make_url(database_url).set(drivername="postgresql+asyncpg"),
+        "postgresql+asyncpg://",
         pool_size=POOL_SIZE,
+        pool_timeout=CONNECTION_TIMEOUT_SECONDS,
         pool_pre_ping=True,
         # Parameters hold users' text and must not reach the logs through an exception.
         hide_parameters=True,
-        # JIT compilation costs more than any of this server's short queries.
-        # The default page cost models a spinning disk, and prefers sorting to an ordered index.
-        connect_args={"server_settings": {"jit": "off", "random_page_cost": "1.1"}},
+        connect_args={
+            # asyncpg parses the URL itself, since SQLAlchemy's parser breaks `?sslmode=`.
+            "dsn": database_url,
+            "timeout": CONNECTION_TIMEOUT_SECONDS,
+            "server_settings": SERVER_SETTINGS,
+        },
     )
 
 

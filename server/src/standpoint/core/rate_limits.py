@@ -7,13 +7,20 @@ from limits.aio.strategies import MovingWindowRateLimiter
 
 from standpoint.core.errors import RateLimitedError
 
+# Past its default of 100, redis-py fails a command instead of waiting for a connection.
+MAX_REDIS_CONNECTIONS = 2000
+
 
 class RateLimiter:
     """Moving-window limits, shared between processes when `redis_url` is set."""
 
     def __init__(self, redis_url: str | None) -> None:
         storage = (
-            RedisStorage(f"async+{redis_url}", implementation="redispy")
+            RedisStorage(
+                f"async+{redis_url}",
+                implementation="redispy",
+                max_connections=MAX_REDIS_CONNECTIONS,
+            )
             if redis_url
             else MemoryStorage()
         )
