@@ -21,6 +21,7 @@ from standpoint.core.settings import Settings
 from standpoint.media.store import create_media_store
 from standpoint.metadata import metadata
 from standpoint.providers import Providers
+from tests.factories.spots import create_spot
 from tests.factories.users import create_user
 from tests.fakes.mailer import FakeMailer
 
@@ -135,3 +136,14 @@ async def user(database):
 @pytest.fixture
 async def headers(sign_in, user):
     return await sign_in(user)
+
+
+@pytest.fixture
+async def author(database):
+    """A user other than the signed-in one."""
+    return await create_user(database)
+
+
+@pytest.fixture
+async def spot(database):
+    return await create_spot(database)

@@ -17,6 +17,7 @@ async def send_text(client, database, user, headers):
         "spot name": ("POST", "/spots", "name", SPOT_FIELDS),
         "collection title": ("POST", "/collections", "title", {"itemKind": "spot"}),
         "comment": ("POST", "/comments", "body", {"targetType": "spot", "targetId": str(spot.id)}),
+        "dynamic": ("POST", "/dynamics", "body", {"category": "news"}),
         "message": ("POST", f"/threads/{thread_id}/messages", "text", {}),
     }
 
@@ -28,7 +29,7 @@ async def send_text(client, database, user, headers):
 
 
 @pytest.mark.parametrize(
-    "subject", ["display name", "spot name", "collection title", "comment", "message"]
+    "subject", ["display name", "spot name", "collection title", "comment", "dynamic", "message"]
 )
 async def test_text_without_a_visible_character_is_refused(send_text, subject):
     zero_width_space, hangul_filler, blank_braille = "\u200b", "\u3164", "\u2800"

@@ -1,12 +1,5 @@
 import pytest
 
-from tests.factories.spots import create_spot
-
-
-@pytest.fixture
-async def spot(database):
-    return await create_spot(database)
-
 
 @pytest.fixture
 def post_comment(client, headers, spot):

@@ -5,17 +5,6 @@ import pytest
 from PIL import Image
 
 from tests.factories.media_files import upload_file
-from tests.factories.users import create_user
-
-
-@pytest.fixture
-async def owner(database):
-    return await create_user(database)
-
-
-@pytest.fixture
-async def headers(sign_in, owner):
-    return await sign_in(owner)
 
 
 @pytest.fixture

@@ -36,35 +36,35 @@ async def test_unreferenced_upload_is_deleted_after_7_days(upload, run_cleanup, 
     assert list_stored_keys() == []
 
 
-async def test_recent_upload_is_kept(database, owner, run_cleanup):
-    media = await create_media(database, owner)
+async def test_recent_upload_is_kept(database, user, run_cleanup):
+    media = await create_media(database, user)
 
     assert await run_cleanup(age_days=6.9) == {media.id}
 
 
-async def test_referenced_media_is_kept(database, owner, run_cleanup):
-    avatar, photo = await create_media(database, owner), await create_media(database, owner)
+async def test_referenced_media_is_kept(database, user, run_cleanup):
+    avatar, photo = await create_media(database, user), await create_media(database, user)
     await create_user(database, avatar_media_id=avatar.id)
-    work = await insert_row(database, Work(author_id=owner.id))
+    work = await insert_row(database, Work(author_id=user.id))
     await insert_row(database, WorkMedia(work_id=work.id, position=0, media_id=photo.id))
 
     assert await run_cleanup(age_days=30) == {avatar.id, photo.id}
 
 
-async def test_cleanup_continues_past_one_batch(database, owner, run_cleanup, monkeypatch):
+async def test_cleanup_continues_past_one_batch(database, user, run_cleanup, monkeypatch):
     monkeypatch.setattr(tasks, "BATCH_SIZE", 2)
     for _ in range(5):
-        await create_media(database, owner)
+        await create_media(database, user)
 
     assert await run_cleanup(age_days=30) == set()
 
 
 @pytest.mark.commits
-async def test_media_that_is_being_attached_is_kept(database, owner, run_cleanup):
-    media = await create_media(database, owner)
+async def test_media_that_is_being_attached_is_kept(database, user, run_cleanup):
+    media = await create_media(database, user)
 
     async with database.open_session() as session:
-        await get_owned_media(session, owner.id, [media.id], MediaPurpose.PUBLIC, "mediaIds")
+        await get_owned_media(session, user.id, [media.id], MediaPurpose.PUBLIC, "mediaIds")
         remaining_ids = await run_cleanup(age_days=30)
 
     assert remaining_ids == {media.id}

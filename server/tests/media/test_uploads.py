@@ -119,11 +119,11 @@ async def test_uploads_are_rate_limited(upload, settings):
     assert (await upload(encode_image())).status_code == 429
 
 
-async def test_account_deleted_during_upload_gets_401(database, owner, post_body, list_stored_keys):
+async def test_account_deleted_during_upload_gets_401(database, user, post_body, list_stored_keys):
     async def generate_body():
         yield FILE_PART_START + encode_image()
         async with database.open_session() as session:
-            await session.execute(delete(User).where(User.id == owner.id))
+            await session.execute(delete(User).where(User.id == user.id))
         yield BODY_END
 
     response = await post_body(generate_body())

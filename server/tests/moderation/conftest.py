@@ -11,11 +11,6 @@ from tests.factories.works import create_work
 
 
 @pytest.fixture
-async def author(database):
-    return await create_user(database)
-
-
-@pytest.fixture
 async def moderator(database):
     return await create_user(database, role=UserRole.MODERATOR)
 

@@ -108,10 +108,6 @@ async def test_concurrent_toggles_keep_the_count_equal_to_the_state(client, head
 
 class TestSpotCover:
     @pytest.fixture
-    async def spot(self, database):
-        return await create_spot(database)
-
-    @pytest.fixture
     async def media(self, database, user):
         return [await create_media(database, user) for _ in range(2)]
 

@@ -8,17 +8,12 @@ from tests.factories.collections import create_collection
 from tests.factories.reactions import create_save
 from tests.factories.spots import create_spot
 from tests.factories.updates import update_row
-from tests.factories.users import create_block, create_user
+from tests.factories.users import create_block
 from tests.factories.works import create_work
 
 FACTORIES = {"spot": create_spot, "work": create_work, "collection": create_collection}
 
 pytestmark = pytest.mark.parametrize("target_type", FACTORIES)
-
-
-@pytest.fixture
-async def author(database):
-    return await create_user(database)
 
 
 @pytest.fixture

@@ -9,11 +9,6 @@ from tests.factories.works import create_work
 
 
 @pytest.fixture
-async def author(database):
-    return await create_user(database)
-
-
-@pytest.fixture
 async def spot(database, author):
     return await create_spot(database, author, transport="Bus 15")
 

@@ -3,14 +3,8 @@ import pytest
 from standpoint.core.models import ContentStatus
 from standpoint.works.models import Work
 from standpoint.works.service import erase_works_of_author, set_work_status
-from tests.factories.spots import create_spot
 from tests.factories.users import create_user
 from tests.factories.works import create_work
-
-
-@pytest.fixture
-async def spot(database):
-    return await create_spot(database)
 
 
 @pytest.fixture

@@ -27,8 +27,8 @@ async def replace_items(
             select(CollectionItem.item_id).where(is_item).order_by(CollectionItem.position)
         )
     )
-    is_visible_by_id = await _lock_content(session, collection, [*stored_ids, *item_ids])
-    _validate_new_items(
+    is_visible_by_id = await lock_content(session, collection, [*stored_ids, *item_ids])
+    validate_new_items(
         [id_ for id_ in item_ids if id_ not in stored_ids and not is_visible_by_id.get(id_)]
     )
     invisible_ids = [id_ for id_ in stored_ids if not is_visible_by_id.get(id_)]
@@ -44,7 +44,7 @@ async def replace_items(
         await session.execute(insert(CollectionItem), rows)
 
 
-async def _lock_content(
+async def lock_content(
     session: AsyncSession, collection: Collection, item_ids: Sequence[UUID]
 ) -> dict[UUID, bool]:
     """Keep the items from being deleted, and return whether the owner sees each existing one."""
@@ -57,7 +57,7 @@ async def _lock_content(
     return dict(result.all())
 
 
-def _validate_new_items(unknown_ids: list[UUID]) -> None:
+def validate_new_items(unknown_ids: list[UUID]) -> None:
     if not unknown_ids:
         return
     error = InvalidFieldError(

@@ -1,9 +1,7 @@
 """Pages of collections: the newest, one owner's, and title search."""
 
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from sqlalchemy import Integer, Select, literal_column, or_, select, tuple_, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
@@ -16,18 +14,13 @@ from standpoint.collections.schemas import (
     CollectionFilters,
     CollectionSummary,
 )
+from standpoint.core.id_pages import decode_match_cursor, fetch_id_page
 from standpoint.core.pagination import (
     PAGE_SIZE,
     Page,
-    create_page,
-    decode_cursor,
     select_newest_page,
 )
-from standpoint.core.schemas import constrain_text
-from standpoint.core.search_text import MAX_TERM_LENGTH, match_prefix, normalize_search_text
-
-# Whether the match starts after the title's first word, the matching term, and the id.
-SEARCH_SORT_KEY = TypeAdapter(tuple[bool, Annotated[str, constrain_text(MAX_TERM_LENGTH)], UUID])
+from standpoint.core.search_text import match_prefix, normalize_search_text
 
 
 async def list_collections(
@@ -40,9 +33,9 @@ async def list_collections(
     if filters.owner_id is not None:
         statement = statement.where(Collection.owner_id == filters.owner_id)
     if filters.q:
-        page = await _search_ids(session, statement, filters.q, filters.cursor)
+        page = await search_ids(session, statement, filters.q, filters.cursor)
     else:
-        page = await _list_newest_ids(session, statement, filters.cursor)
+        page = await list_newest_ids(session, statement, filters.cursor)
     summaries = await list_collection_summaries(
         session, page.items, viewer_id, include_own_hidden=is_own_list
     )
@@ -55,7 +48,7 @@ async def list_collection_choices(
     statement = select(Collection.id).where(
         Collection.owner_id == owner_id, Collection.item_kind == query.item_kind
     )
-    page = await _list_newest_ids(session, statement, query.cursor)
+    page = await list_newest_ids(session, statement, query.cursor)
     containing_ids = set(
         await session.scalars(
             select(CollectionItem.collection_id).where(
@@ -74,25 +67,23 @@ async def list_collection_choices(
     return Page(items=choices, next_cursor=page.next_cursor)
 
 
-async def _list_newest_ids(
+async def list_newest_ids(
     session: AsyncSession, statement: Select[UUID], cursor: str | None
 ) -> Page[UUID]:
     sort_key = (Collection.created_at, Collection.id)
-    return await _fetch_id_page(
+    return await fetch_id_page(
         session, select_newest_page(statement.with_only_columns(*sort_key), *sort_key, cursor)
     )
 
 
-async def _search_ids(
+async def search_ids(
     session: AsyncSession, statement: Select[UUID], query: str, cursor: str | None
 ) -> Page[UUID]:
     prefix = normalize_search_text(query)
     if not prefix:
         return Page(items=[], next_cursor=None)
-    is_inner_word, term, collection_id = (
-        decode_cursor(cursor, SEARCH_SORT_KEY) if cursor else (False, prefix, UUID(int=0))
-    )
-    title_matches, inner_matches = _select_matches(statement, prefix)
+    is_inner_word, term, collection_id = decode_match_cursor(cursor, prefix)
+    title_matches, inner_matches = select_matches(statement, prefix)
     is_after_cursor = tuple_(CollectionTerm.term, CollectionTerm.collection_id) > (
         term,
         collection_id,
@@ -103,10 +94,10 @@ async def _search_ids(
         else [title_matches.where(is_after_cursor), inner_matches]
     )
     rows = union_all(*branches).subquery()
-    return await _fetch_id_page(session, select(rows).order_by(*rows.c).limit(PAGE_SIZE + 1))
+    return await fetch_id_page(session, select(rows).order_by(*rows.c))
 
 
-def _select_matches(
+def select_matches(
     statement: Select[UUID], prefix: str
 ) -> tuple[Select[bool, str, UUID], Select[bool, str, UUID]]:
     """Return a page of title matches and one of inner-word matches, each read in index order."""
@@ -131,11 +122,3 @@ def _select_matches(
         matches.where(CollectionTerm.position == title_position),
         matches.where(is_inner_word, ~better_match.exists()),
     )
-
-
-async def _fetch_id_page(
-    session: AsyncSession, statement: Select[*tuple[object, ...]]
-) -> Page[UUID]:
-    """Run a statement whose columns are the sort key, with the id last."""
-    page = create_page((await session.execute(statement)).all(), tuple)
-    return Page(items=[row[-1] for row in page.items], next_cursor=page.next_cursor)

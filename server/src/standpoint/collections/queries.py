@@ -109,7 +109,7 @@ async def list_collection_summaries(
     item_ids_by_kind: dict[ItemKind, list[UUID]] = defaultdict(list)
     for collection, _, item_ids, _ in rows:
         item_ids_by_kind[collection.item_kind].extend(item_ids)
-    thumbnails = await _load_thumbnails(session, item_ids_by_kind, viewer_id)
+    thumbnails = await load_thumbnails(session, item_ids_by_kind, viewer_id)
 
     summaries = {}
     for collection, count, item_ids, has_save in rows:
@@ -121,7 +121,7 @@ async def list_collection_summaries(
     return [summaries[id_] for id_ in collection_ids if id_ in summaries]
 
 
-async def _load_thumbnails(
+async def load_thumbnails(
     session: AsyncSession, item_ids_by_kind: dict[ItemKind, list[UUID]], viewer_id: UUID | None
 ) -> dict[UUID, CollectionThumbnail]:
     spots = await list_spot_summaries(session, item_ids_by_kind[ItemKind.SPOT], viewer_id)

@@ -27,17 +27,17 @@ async def insert_collection(
 ) -> None:
     session.add(collection)
     await session.flush()
-    await _index_title(session, collection)
+    await index_title(session, collection)
     await replace_items(session, collection, item_ids)
 
 
 async def update_collection(
     session: AsyncSession, collection_id: UUID, owner_id: UUID, body: CollectionUpdate
 ) -> None:
-    collection = await _lock_own_collection(session, collection_id, owner_id)
+    collection = await lock_own_collection(session, collection_id, owner_id)
     if body.title is not None:
         collection.title = body.title
-        await _index_title(session, collection)
+        await index_title(session, collection)
     if body.description is not None:
         collection.description = body.description
     if body.item_ids is not None:
@@ -45,7 +45,7 @@ async def update_collection(
 
 
 async def delete_collection(session: AsyncSession, collection_id: UUID, owner_id: UUID) -> None:
-    await _lock_own_collection(session, collection_id, owner_id)
+    await lock_own_collection(session, collection_id, owner_id)
     await session.execute(delete(Collection).where(Collection.id == collection_id))
 
 
@@ -53,7 +53,7 @@ async def add_item(
     session: AsyncSession, collection_id: UUID, owner_id: UUID, item_id: UUID
 ) -> None:
     """Append the item, unless the collection already holds it."""
-    collection = await _lock_own_collection(session, collection_id, owner_id)
+    collection = await lock_own_collection(session, collection_id, owner_id)
     item_ids = await list_visible_item_ids(session, collection_id, owner_id)
     if item_id in item_ids:
         return
@@ -67,7 +67,7 @@ async def add_item(
 async def remove_item(
     session: AsyncSession, collection_id: UUID, owner_id: UUID, item_id: UUID
 ) -> None:
-    await _lock_own_collection(session, collection_id, owner_id)
+    await lock_own_collection(session, collection_id, owner_id)
     await session.execute(
         delete(CollectionItem).where(
             CollectionItem.collection_id == collection_id, CollectionItem.item_id == item_id
@@ -79,7 +79,7 @@ async def remove_spot_from_collections(session: AsyncSession, spot_id: UUID) -> 
     await session.execute(delete(CollectionItem).where(CollectionItem.spot_id == spot_id))
 
 
-async def _lock_own_collection(
+async def lock_own_collection(
     session: AsyncSession, collection_id: UUID, owner_id: UUID
 ) -> Collection:
     is_visible = match_visible_collections(owner_id, include_own_hidden=True)
@@ -94,7 +94,7 @@ async def _lock_own_collection(
     return collection
 
 
-async def _index_title(session: AsyncSession, collection: Collection) -> None:
+async def index_title(session: AsyncSession, collection: Collection) -> None:
     await session.execute(
         delete(CollectionTerm).where(CollectionTerm.collection_id == collection.id)
     )

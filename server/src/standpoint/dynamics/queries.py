@@ -24,7 +24,7 @@ async def list_dynamics(
     cursor: str | None,
     viewer_id: UUID | None,
 ) -> Page[DynamicDetail]:
-    statement = _select_visible_dynamics(viewer_id)
+    statement = select_visible_dynamics(viewer_id)
     if category is not None:
         statement = statement.where(Dynamic.category == category)
     dynamics = await session.scalars(
@@ -37,14 +37,14 @@ async def list_dynamics(
 async def get_dynamic_detail(
     session: AsyncSession, dynamic_id: UUID, viewer_id: UUID | None
 ) -> DynamicDetail:
-    statement = _select_visible_dynamics(viewer_id).where(Dynamic.id == dynamic_id)
+    statement = select_visible_dynamics(viewer_id).where(Dynamic.id == dynamic_id)
     dynamic = await session.scalar(statement)
     if dynamic is None:
         raise NotFoundError("dynamic", dynamic_id)
     return DynamicDetail.model_validate(dynamic)
 
 
-def _select_visible_dynamics(viewer_id: UUID | None) -> Select[Dynamic]:
+def select_visible_dynamics(viewer_id: UUID | None) -> Select[Dynamic]:
     return (
         select(Dynamic)
         .options(joinedload(Dynamic.author), selectinload(Dynamic.images))

@@ -5,7 +5,14 @@ from uuid import UUID, uuid4
 from pydantic import AfterValidator, Field, WithJsonSchema
 
 from standpoint.core.models import ContentStatus
-from standpoint.core.schemas import ApiModel, Latitude, Longitude, RequestModel, constrain_text
+from standpoint.core.schemas import (
+    VISIBLE_TEXT,
+    ApiModel,
+    Latitude,
+    Longitude,
+    RequestModel,
+    constrain_text,
+)
 from standpoint.dynamics.models import DynamicCategory
 from standpoint.media.schemas import MediaDetail
 from standpoint.users.schemas import UserSummary
@@ -34,6 +41,7 @@ class DynamicDetail(ApiModel):
     """The event fields are null in other categories. Country and region are null at sea too."""
 
     id: UUID
+    author_id: UUID
     author: UserSummary
     category: DynamicCategory
     body: str
@@ -57,7 +65,7 @@ class DynamicCreate(RequestModel):
 
     id: UUID = Field(default_factory=uuid4)
     category: DynamicCategory
-    body: Annotated[str, constrain_text(MAX_BODY_LENGTH, min_length=1)]
+    body: Annotated[str, constrain_text(MAX_BODY_LENGTH, min_length=1), VISIBLE_TEXT]
     media_ids: list[UUID] = Field(default=[], max_length=MAX_IMAGE_COUNT)
     event_start: EventStart | None = None
     event_lat: Latitude | None = None

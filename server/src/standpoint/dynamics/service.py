@@ -6,22 +6,23 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from standpoint.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
+from standpoint.core.errors import InvalidFieldError, NotFoundError
 from standpoint.core.idempotency import find_repeated_create
+from standpoint.core.ownership import require_author
+from standpoint.core.targets import Target, TargetType
 from standpoint.dynamics.models import Dynamic, DynamicCategory, DynamicImage
 from standpoint.dynamics.queries import match_visible_dynamics
 from standpoint.dynamics.schemas import DynamicCreate
 from standpoint.geo.service import find_region
 from standpoint.geo.time_zones import find_time_zone
-from standpoint.media.models import MediaKind, MediaPurpose
-from standpoint.media.service import get_owned_media
+from standpoint.media.service import validate_owned_images
 
 
 async def create_dynamic(session: AsyncSession, author_id: UUID, body: DynamicCreate) -> None:
     if await find_repeated_create(session, Dynamic, body.id, Dynamic.author_id, author_id):
         return
-    _validate_event_fields(body)
-    await _validate_images(session, author_id, body.media_ids)
+    validate_event_fields(body)
+    await validate_owned_images(session, author_id, body.media_ids, "mediaIds")
     dynamic = Dynamic(author_id=author_id, **body.model_dump(exclude={"media_ids"}))
     await insert_dynamic(session, dynamic, body.media_ids)
 
@@ -33,7 +34,7 @@ async def insert_dynamic(
     start, lat, lng = dynamic.event_start, dynamic.event_lat, dynamic.event_lng
     if start is not None and lat is not None and lng is not None:
         dynamic.event_time_zone = find_time_zone(lat, lng)
-        dynamic.event_start = _convert_to_utc(start, ZoneInfo(dynamic.event_time_zone))
+        dynamic.event_start = convert_to_utc(start, ZoneInfo(dynamic.event_time_zone))
         if region := await find_region(session, lat, lng):
             dynamic.event_country_code, dynamic.event_region = region
     session.add(dynamic)
@@ -50,12 +51,11 @@ async def delete_dynamic(session: AsyncSession, dynamic_id: UUID, user_id: UUID)
     )
     if author_id is None:
         raise NotFoundError("dynamic", dynamic_id)
-    if author_id != user_id:
-        raise ForbiddenError("author_required", f"only the author can delete dynamic {dynamic_id}")
+    require_author(Target(TargetType.DYNAMIC, dynamic_id), author_id, user_id)
     await session.execute(delete(Dynamic).where(Dynamic.id == dynamic_id))
 
 
-def _convert_to_utc(start: datetime, time_zone: ZoneInfo) -> datetime:
+def convert_to_utc(start: datetime, time_zone: ZoneInfo) -> datetime:
     """Read a naive `start` in `time_zone`. A time that occurs twice means its first occurrence."""
     if start.tzinfo is not None:
         return start.astimezone(UTC)
@@ -66,7 +66,7 @@ def _convert_to_utc(start: datetime, time_zone: ZoneInfo) -> datetime:
     return instant
 
 
-def _validate_event_fields(body: DynamicCreate) -> None:
+def validate_event_fields(body: DynamicCreate) -> None:
     is_event = body.category == DynamicCategory.EVENT
     values = {
         "eventStart": body.event_start,
@@ -79,13 +79,3 @@ def _validate_event_fields(body: DynamicCreate) -> None:
         if not is_event and value is not None:
             message = f"{field_name} requires category event, got {body.category}"
             raise InvalidFieldError(field_name, "event_required", message)
-
-
-async def _validate_images(session: AsyncSession, author_id: UUID, media_ids: list[UUID]) -> None:
-    if len(set(media_ids)) < len(media_ids):
-        raise InvalidFieldError("mediaIds", "duplicate_media", "mediaIds must not repeat an id")
-    uploads = await get_owned_media(session, author_id, media_ids, MediaPurpose.PUBLIC, "mediaIds")
-    for media in uploads:
-        if media.kind != MediaKind.IMAGE:
-            message = f"mediaIds must name images, got {media.kind} {media.id}"
-            raise InvalidFieldError("mediaIds", "image_required", message)

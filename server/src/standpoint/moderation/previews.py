@@ -36,11 +36,11 @@ async def load_previews(
             statement = statement.options(selectinload(MEDIA_RELATIONSHIPS[target_type]))
         for content, author in await session.execute(statement):
             assert isinstance(content, Content)
-            previews[Target(target_type, content.id)] = _build_preview(content, author)
+            previews[Target(target_type, content.id)] = build_preview(content, author)
     return previews
 
 
-def _build_preview(content: Content, author: User) -> ContentPreview:
+def build_preview(content: Content, author: User) -> ContentPreview:
     title = ""
     texts: list[str | None]
     media: list[Media] = []

@@ -45,7 +45,7 @@ async def list_report_groups(session: AsyncSession, cursor: str | None) -> Page[
     )
     newest_reports = {Target(report.target_type, report.target_id): report for report in reports}
     previews = await load_previews(session, list(newest_reports))
-    reasons = await _count_reasons(session, list(newest_reports))
+    reasons = await count_reasons(session, list(newest_reports))
     items = [
         ReportGroup(
             id=report.id,
@@ -63,7 +63,7 @@ async def list_report_groups(session: AsyncSession, cursor: str | None) -> Page[
     return create_page(items, lambda item: (item.reported_at, item.id))
 
 
-async def _count_reasons(
+async def count_reasons(
     session: AsyncSession, targets: Sequence[Target]
 ) -> dict[Target, list[ReasonCount]]:
     rows = await session.execute(

@@ -24,6 +24,7 @@ class ReportCreate(RequestModel):
 
 class ReportDetail(ApiModel):
     id: UUID
+    reporter_id: UUID
     target_type: TargetType
     target_id: UUID
     reason: ReportReason

@@ -37,7 +37,7 @@ async def create_report(session: AsyncSession, reporter_id: UUID, body: ReportCr
     if repeated is not None:
         return repeated
     target = body.target
-    content = await _lock_content(session, target)
+    content = await lock_content(session, target)
     open_reports = select(Report).where(Report.match_target(target), Report.match_open())
     if own_report := await session.scalar(open_reports.where(Report.reporter_id == reporter_id)):
         return own_report
@@ -51,13 +51,13 @@ async def create_report(session: AsyncSession, reporter_id: UUID, body: ReportCr
         open_reports.with_only_columns(func.count(Report.reporter_id))
     )
     if reporter_count.scalar_one() >= AUTO_HIDE_REPORTER_COUNT:
-        await _set_content_status(session, target, content, ContentStatus.HIDDEN)
+        await set_content_status(session, target, content, ContentStatus.HIDDEN)
     return report
 
 
 async def resolve_reports(session: AsyncSession, target: Target, state: ReportState) -> None:
     """Move the open reports of `target` to `state`, and hide or restore the content to match."""
-    content = await _lock_content(session, target)
+    content = await lock_content(session, target)
     report_ids = await session.scalars(
         update(Report)
         .where(Report.match_target(target), match_pending_reports())
@@ -67,10 +67,10 @@ async def resolve_reports(session: AsyncSession, target: Target, state: ReportSt
     if not report_ids.all():
         raise ConflictError("no_open_reports", f"{target.type} {target.id} has no open report")
     status = ContentStatus.HIDDEN if state == ReportState.HIDDEN else ContentStatus.ACTIVE
-    await _set_content_status(session, target, content, status)
+    await set_content_status(session, target, content, status)
 
 
-async def _lock_content(session: AsyncSession, target: Target) -> Content:
+async def lock_content(session: AsyncSession, target: Target) -> Content:
     """Serialise the reports and reviews of `target`, in the lock order of its own domain."""
     if target.type == TargetType.WORK:
         await lock_linked_spot(session, target.id)
@@ -88,7 +88,7 @@ async def _lock_content(session: AsyncSession, target: Target) -> Content:
     return content
 
 
-async def _set_content_status(
+async def set_content_status(
     session: AsyncSession, target: Target, content: Content, status: ContentStatus
 ) -> None:
     if content.status == status:

@@ -71,7 +71,7 @@ async def list_offline_spots(session: AsyncSession, user_id: UUID) -> OfflineSpo
     revisions = dict(saved_spots.all())
     item_count = 0
     if len(revisions) <= MAX_OFFLINE_SPOT_COUNT:
-        items = _select_collected_spot_ids(user_id).limit(MAX_OFFLINE_ITEM_COUNT).subquery()
+        items = select_collected_spot_ids(user_id).limit(MAX_OFFLINE_ITEM_COUNT).subquery()
         result = await session.execute(
             select(Spot.id, Spot.revision, match_visible_spots(user_id))
             .join(items, items.c.spot_id == Spot.id)
@@ -88,7 +88,7 @@ async def list_offline_spots(session: AsyncSession, user_id: UUID) -> OfflineSpo
     )
 
 
-def _select_collected_spot_ids(user_id: UUID) -> Select[UUID | None, datetime]:
+def select_collected_spot_ids(user_id: UUID) -> Select[UUID | None, datetime]:
     """Select the items of the user's own and saved collections, the latest collection first."""
     collections = union_all(
         select(Collection.id, Collection.created_at.label("added_at")).where(

@@ -32,7 +32,7 @@ async def set_like(
     await lock_linked_spot(session, target.id)
     work = await get_visible_target(session, target, user_id, include_own_hidden=True, lock=True)
     assert isinstance(work, Work)
-    if count_change := await _write_reaction(
+    if count_change := await write_reaction(
         session, Like, user_id, target, work.author_id, is_active
     ):
         work.like_count += count_change
@@ -45,7 +45,7 @@ async def set_save(
 ) -> ReactionState:
     content = await get_visible_target(session, target, user_id, include_own_hidden=True, lock=True)
     assert isinstance(content, Spot | Work | Collection)
-    content.save_count += await _write_reaction(
+    content.save_count += await write_reaction(
         session, Save, user_id, target, content.author_id, is_active
     )
     return ReactionState(is_active=is_active, count=content.save_count)
@@ -74,7 +74,7 @@ async def erase_reactions_of_user(session: AsyncSession, user_id: UUID) -> None:
         await refresh_spot_cover(session, spot_id)
 
 
-async def _write_reaction(
+async def write_reaction(
     session: AsyncSession,
     model: type[Like | Save],
     user_id: UUID,

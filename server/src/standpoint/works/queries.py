@@ -30,7 +30,7 @@ def match_visible_works(
 async def get_work_detail(
     session: AsyncSession, work_id: UUID, viewer_id: UUID | None
 ) -> WorkDetail:
-    details = await _load_works(session, WorkDetail, [work_id], viewer_id, include_own_hidden=True)
+    details = await load_works(session, WorkDetail, [work_id], viewer_id, include_own_hidden=True)
     if not details:
         raise NotFoundError("work", work_id)
     return details[0]
@@ -44,18 +44,18 @@ async def list_work_summaries(
     include_own_hidden: bool = False,
 ) -> list[WorkSummary]:
     """Return the visible works among `work_ids`, in that order, with two statements."""
-    return await _load_works(
+    return await load_works(
         session, WorkSummary, work_ids, viewer_id, include_own_hidden=include_own_hidden
     )
 
 
-def _match_reaction(model: type[Like | Save], viewer_id: UUID | None) -> ColumnElement[bool]:
+def match_reaction(model: type[Like | Save], viewer_id: UUID | None) -> ColumnElement[bool]:
     # PostgreSQL plans EXISTS as a hash of all the viewer's reactions; this probes one index entry.
     reaction_id = select(model.id).where(model.work_id == Work.id, model.user_id == viewer_id)
     return reaction_id.scalar_subquery().is_not(None)
 
 
-async def _load_works(
+async def load_works(
     session: AsyncSession,
     schema: type[WorkSchema],
     work_ids: Sequence[UUID],
@@ -68,8 +68,8 @@ async def _load_works(
             Work,
             Spot.name,
             Spot.type,
-            _match_reaction(Like, viewer_id),
-            _match_reaction(Save, viewer_id),
+            match_reaction(Like, viewer_id),
+            match_reaction(Save, viewer_id),
         )
         .outerjoin(Spot, and_(Spot.id == Work.spot_id, match_visible_spots(viewer_id)))
         .options(joinedload(Work.author), selectinload(Work.media))

@@ -11,25 +11,25 @@ from standpoint.works.models import Work, WorkSearchTerm
 
 
 async def index_caption(session: AsyncSession, work: Work) -> None:
-    await _replace_terms(session, Work.id == work.id, work.caption, is_spot_name=False)
+    await replace_terms(session, Work.id == work.id, work.caption, is_spot_name=False)
 
 
 async def index_spot(
     session: AsyncSession, work_filter: ColumnElement[bool], spot: Spot | None
 ) -> None:
     """Make the matching works findable by the name and type of `spot`, if it is active."""
-    name, spot_type = _get_searchable_values(spot)
+    name, spot_type = get_searchable_values(spot)
     await session.execute(
         update(Work)
         .where(work_filter, Work.spot_type.is_distinct_from(spot_type))
         .values(spot_type=spot_type)
     )
-    await _replace_terms(session, work_filter, name, is_spot_name=True)
-    await _copy_spot_type_to_terms(session, work_filter)
+    await replace_terms(session, work_filter, name, is_spot_name=True)
+    await copy_spot_type_to_terms(session, work_filter)
 
 
 async def is_spot_indexed(session: AsyncSession, work: Work, spot: Spot) -> bool:
-    name, spot_type = _get_searchable_values(spot)
+    name, spot_type = get_searchable_values(spot)
     stored_terms = await session.scalars(
         select(WorkSearchTerm.term).where(
             WorkSearchTerm.work_id == work.id, WorkSearchTerm.is_spot_name
@@ -38,13 +38,13 @@ async def is_spot_indexed(session: AsyncSession, work: Work, spot: Spot) -> bool
     return work.spot_type == spot_type and set(stored_terms) == set(list_search_terms(name))
 
 
-def _get_searchable_values(spot: Spot | None) -> tuple[str, SpotType | None]:
+def get_searchable_values(spot: Spot | None) -> tuple[str, SpotType | None]:
     if spot is None or spot.status != ContentStatus.ACTIVE:
         return "", None
     return spot.name, spot.type
 
 
-async def _replace_terms(
+async def replace_terms(
     session: AsyncSession, work_filter: ColumnElement[bool], text: str, *, is_spot_name: bool
 ) -> None:
     """Index `text` as the caption or the spot name of every work that matches `work_filter`."""
@@ -69,7 +69,7 @@ async def _replace_terms(
     await session.execute(insert(WorkSearchTerm).from_select(column_names, rows))
 
 
-async def _copy_spot_type_to_terms(session: AsyncSession, work_filter: ColumnElement[bool]) -> None:
+async def copy_spot_type_to_terms(session: AsyncSession, work_filter: ColumnElement[bool]) -> None:
     await session.execute(
         update(WorkSearchTerm)
         .where(

@@ -29,8 +29,8 @@ MAX_COUNT_BY_KIND = {MediaKind.IMAGE: MAX_IMAGE_COUNT, MediaKind.VIDEO: MAX_VIDE
 async def create_work(session: AsyncSession, author_id: UUID, body: WorkCreate) -> None:
     if await find_repeated_create(session, Work, body.id, Work.author_id, author_id):
         return
-    await _validate_media(session, author_id, body.media_ids)
-    await _validate_spot(session, author_id, body.spot_id)
+    await validate_media(session, author_id, body.media_ids)
+    await validate_spot(session, author_id, body.spot_id)
     work = Work(author_id=author_id, **body.model_dump(exclude={"media_ids"}))
     await insert_work(session, work, body.media_ids)
 
@@ -39,35 +39,35 @@ async def insert_work(session: AsyncSession, work: Work, media_ids: Sequence[UUI
     session.add(work)
     await session.flush()
     add_work_media(session, work.id, media_ids)
-    await _index_work(session, work)
+    await index_work(session, work)
     await refresh_spot_cover(session, work.spot_id)
 
 
 async def update_work(
     session: AsyncSession, work_id: UUID, author_id: UUID, body: WorkUpdate
 ) -> None:
-    work = await _lock_own_work(session, work_id, author_id)
+    work = await lock_own_work(session, work_id, author_id)
     previous_spot_id = work.spot_id
     changes = body.model_dump(exclude_unset=True, exclude={"media_ids"})
     if body.spot_id != previous_spot_id:
-        await _validate_spot(session, author_id, body.spot_id)
+        await validate_spot(session, author_id, body.spot_id)
     if body.media_ids is not None:
-        await _validate_media(session, author_id, body.media_ids)
+        await validate_media(session, author_id, body.media_ids)
         await session.execute(delete(WorkMedia).where(WorkMedia.work_id == work_id))
         add_work_media(session, work_id, body.media_ids)
     for field_name, value in changes.items():
         setattr(work, field_name, value)
-    await _refresh_spot_covers(session, [previous_spot_id, work.spot_id])
-    await _index_work(session, work)
+    await refresh_spot_covers(session, [previous_spot_id, work.spot_id])
+    await index_work(session, work)
 
 
 async def delete_work(session: AsyncSession, work_id: UUID, author_id: UUID) -> None:
-    await _lock_own_work(session, work_id, author_id)
-    await _delete_works(session, Work.id == work_id)
+    await lock_own_work(session, work_id, author_id)
+    await delete_works(session, Work.id == work_id)
 
 
 async def erase_works_of_author(session: AsyncSession, author_id: UUID) -> None:
-    await _delete_works(session, Work.author_id == author_id)
+    await delete_works(session, Work.author_id == author_id)
 
 
 async def set_work_status(session: AsyncSession, work: Work, status: ContentStatus) -> None:
@@ -77,7 +77,7 @@ async def set_work_status(session: AsyncSession, work: Work, status: ContentStat
 
 async def lock_linked_spot(session: AsyncSession, work_id: UUID) -> None:
     """Call before locking a work: a spot edit locks the spot and then its works, in that order."""
-    await _lock_spot(session, await session.scalar(select(Work.spot_id).where(Work.id == work_id)))
+    await lock_spot(session, await session.scalar(select(Work.spot_id).where(Work.id == work_id)))
 
 
 async def refresh_spot_cover(session: AsyncSession, spot_id: UUID | None) -> None:
@@ -86,7 +86,7 @@ async def refresh_spot_cover(session: AsyncSession, spot_id: UUID | None) -> Non
     Does nothing for a `spot_id` of None, which is the value of an unlinked work.
     """
     # The lock makes concurrent refreshes run in turn, so that the last one sees every change.
-    spot = await _lock_spot(session, spot_id)
+    spot = await lock_spot(session, spot_id)
     if spot is None:
         return
     top_work_id = (
@@ -123,7 +123,7 @@ def add_work_media(session: AsyncSession, work_id: UUID, media_ids: Sequence[UUI
     )
 
 
-async def _validate_media(session: AsyncSession, author_id: UUID, media_ids: list[UUID]) -> None:
+async def validate_media(session: AsyncSession, author_id: UUID, media_ids: list[UUID]) -> None:
     media = await get_owned_media(session, author_id, media_ids, MediaPurpose.PUBLIC, "mediaIds")
     for kind, count in Counter(item.kind for item in media).items():
         if count > MAX_COUNT_BY_KIND[kind]:
@@ -134,7 +134,7 @@ async def _validate_media(session: AsyncSession, author_id: UUID, media_ids: lis
             )
 
 
-async def _validate_spot(session: AsyncSession, author_id: UUID, spot_id: UUID | None) -> None:
+async def validate_spot(session: AsyncSession, author_id: UUID, spot_id: UUID | None) -> None:
     if spot_id is not None and not await session.scalar(
         select(Spot.id)
         .where(Spot.id == spot_id, match_visible_spots(author_id, include_own_hidden=True))
@@ -145,7 +145,7 @@ async def _validate_spot(session: AsyncSession, author_id: UUID, spot_id: UUID |
         )
 
 
-async def _lock_own_work(session: AsyncSession, work_id: UUID, author_id: UUID) -> Work:
+async def lock_own_work(session: AsyncSession, work_id: UUID, author_id: UUID) -> Work:
     await lock_linked_spot(session, work_id)
     work = await session.scalar(
         select(Work)
@@ -158,7 +158,7 @@ async def _lock_own_work(session: AsyncSession, work_id: UUID, author_id: UUID) 
     return work
 
 
-async def _lock_spot(session: AsyncSession, spot_id: UUID | None) -> Spot | None:
+async def lock_spot(session: AsyncSession, spot_id: UUID | None) -> Spot | None:
     if spot_id is None:
         return None
     return await session.scalar(
@@ -169,17 +169,17 @@ async def _lock_spot(session: AsyncSession, spot_id: UUID | None) -> Spot | None
     )
 
 
-async def _delete_works(session: AsyncSession, work_filter: ColumnElement[bool]) -> None:
+async def delete_works(session: AsyncSession, work_filter: ColumnElement[bool]) -> None:
     spot_ids = await session.scalars(delete(Work).where(work_filter).returning(Work.spot_id))
-    await _refresh_spot_covers(session, spot_ids.all())
+    await refresh_spot_covers(session, spot_ids.all())
 
 
-async def _refresh_spot_covers(session: AsyncSession, spot_ids: Iterable[UUID | None]) -> None:
+async def refresh_spot_covers(session: AsyncSession, spot_ids: Iterable[UUID | None]) -> None:
     # A fixed lock order prevents a deadlock between two such calls.
     for spot_id in sorted({spot_id for spot_id in spot_ids if spot_id}):
         await refresh_spot_cover(session, spot_id)
 
 
-async def _index_work(session: AsyncSession, work: Work) -> None:
-    await index_spot(session, Work.id == work.id, await _lock_spot(session, work.spot_id))
+async def index_work(session: AsyncSession, work: Work) -> None:
+    await index_spot(session, Work.id == work.id, await lock_spot(session, work.spot_id))
     await index_caption(session, work)
