@@ -1,7 +1,7 @@
 import './theme/global.css';
 
 import type { InitialState } from '@react-navigation/native';
-import type { QueryClient } from '@tanstack/react-query';
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -9,7 +9,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmationHost } from './components/app/ConfirmationHost';
 import { CrashBoundary } from './components/app/CrashBoundary';
-import { QueryCacheProvider } from './components/app/QueryCacheProvider';
 import { ToastHost } from './components/app/ToastHost';
 import { useDeviceSignals } from './hooks/app/useDeviceSignals';
 import { useIsDarkTheme } from './hooks/app/useIsDarkTheme';
@@ -52,9 +51,9 @@ export function App({ services, queryCache, initialNavigationState }: AppProps) 
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
-            <QueryCacheProvider queryCache={queryCache}>
+            <QueryClientProvider client={queryCache}>
               <AppContent initialNavigationState={initialNavigationState} />
-            </QueryCacheProvider>
+            </QueryClientProvider>
           </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>

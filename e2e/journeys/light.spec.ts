@@ -17,7 +17,7 @@ test('dragging the chart moves the sun, its bearing and the lighting', async ({ 
   await page.goto(`/spots/${spot.id}`);
   await expect(page.getByText('Side-lit')).toBeVisible();
   const chart = page.getByRole('slider', { name: 'Time of day' });
-  await chart.hover();
+  await chart.locator('svg').hover();
   const { x, y, width } = (await chart.boundingBox())!;
 
   await page.mouse.down();

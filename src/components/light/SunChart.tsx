@@ -28,16 +28,18 @@ export function SunChart({ plan }: { plan: LightPlan }) {
   const samples = useMemo(() => sampleSunPath(position, dayRange), [position, dayRange]);
   const getY = useMemo(() => createElevationScale(samples, HALO_RADIUS, CURVE_BOTTOM), [samples]);
 
+  const isMeasured = width > 0;
   const dayLengthMs = dayRange.end - dayRange.start;
   const selectX = ({ x }: { x: number }) =>
     selectInstant(dayRange.start + (x / width) * dayLengthMs);
   const gesture = Gesture.Race(
     Gesture.Pan()
+      .enabled(isMeasured)
       .runOnJS(true)
       .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
       .failOffsetY([-2 * PAN_THRESHOLD, 2 * PAN_THRESHOLD])
       .onUpdate(selectX),
-    Gesture.Tap().runOnJS(true).maxDistance(PAN_THRESHOLD).onEnd(selectX),
+    Gesture.Tap().enabled(isMeasured).runOnJS(true).maxDistance(PAN_THRESHOLD).onEnd(selectX),
   );
 
   const sunX = ((instant - dayRange.start) / dayLengthMs) * width;
@@ -60,7 +62,7 @@ export function SunChart({ plan }: { plan: LightPlan }) {
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={{ height: CHART_HEIGHT }}
       >
-        {width > 0 && (
+        {isMeasured && (
           <>
             <SunCurve samples={samples} width={width} getY={getY} />
             <View
