@@ -40,10 +40,8 @@ export function CreateMenu({ onClose }: { onClose: () => void }) {
             <View className="mb-2.5 h-11 w-11 items-center justify-center rounded-full bg-accent">
               <Icon icon={icon} color="onAccent" />
             </View>
-            <Text variant="button" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-              {t(`common.createMenu.${labelKey}`)}
-            </Text>
-            <Text variant="secondary" color="textMuted">
+            <Text variant="button">{t(`common.createMenu.${labelKey}`)}</Text>
+            <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {t(`common.createMenu.${labelKey}Hint`)}
             </Text>
           </Touchable>

@@ -6,7 +6,7 @@ import type { Schemas } from '@/api/types';
 import { SpotCover } from '@/components/spots/SpotCover';
 import { SpotTypeDisc } from '@/components/spots/SpotTypeDisc';
 import { PhotoScrim } from '@/components/ui/Photo';
-import { Text } from '@/components/ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
 export function SpotTypeTile({ summary }: { summary: Schemas['SpotTypeSummary'] }) {
@@ -25,10 +25,10 @@ export function SpotTypeTile({ summary }: { summary: Schemas['SpotTypeSummary'] 
         <SpotTypeDisc type={type} size={32} />
       </View>
       <View className="px-3 pb-3">
-        <Text variant="bodyStrong" color="onPhoto">
+        <Text variant="bodyStrong" color="onPhoto" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {t(`spots.types.${type}`)}
         </Text>
-        <Text variant="secondary" color="onPhotoMuted">
+        <Text variant="secondary" color="onPhotoMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {t('spots.count', { count })}
         </Text>
       </View>

@@ -42,7 +42,7 @@ export function Button({
       disabled={disabled || isLoading}
       className={clsx(
         'flex-row items-center justify-center gap-2 rounded-full py-2',
-        isCompact ? 'min-h-11 px-4' : 'min-h-[52px] px-6',
+        isCompact ? 'min-h-11 px-4' : 'min-h-[52px] px-5',
         variantClassName,
         disabled && 'opacity-40',
         className,

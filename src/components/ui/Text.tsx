@@ -18,6 +18,17 @@ const VARIANT_CLASSES = {
   tab: 'font-inter-semibold text-[11px] leading-[14px] tracking-[-0.1px]',
 };
 
+const BODY_FONT_SCALE = 2;
+
+/** Large text scales less than body text, as in the system's own styles, so that words stay whole. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof VARIANT_CLASSES, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.6,
+  cardTitle: 1.7,
+  button: 1.5,
+};
+
 /** The largest font scale for text inside a control of fixed height. */
 export const COMPACT_FONT_SCALE = 1.3;
 
@@ -32,7 +43,7 @@ export function Text({ variant = 'body', color = 'text', className, style, ...pr
     <NativeText
       className={clsx(VARIANT_CLASSES[variant], className)}
       style={[{ color: colors[color] }, style]}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? BODY_FONT_SCALE}
       {...props}
     />
   );

@@ -18,7 +18,7 @@ export const common: Translated<typeof english> = {
   seeOnMap: '地図で見る',
   clearSearch: '検索をクリア',
   clearFilter: '絞り込みを解除',
-  noResultsFor: '「{{query}}」の検索結果はありません',
+  noResultsFor: '「{{query}}」の結果なし',
   offline: 'オフラインです',
   loadFailed: '読み込めませんでした',
   removedTitle: '表示できません',
