@@ -24,6 +24,8 @@ export function PickerCell({ text, label, isSelected, isOutlined, ...props }: Pi
       {...props}
     >
       <View
+        // Android drops the radius of a flattened view that gains a background.
+        collapsable={false}
         className={clsx(
           'h-10 w-10 items-center justify-center rounded-full',
           isSelected && 'bg-accent',
