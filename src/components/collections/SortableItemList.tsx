@@ -8,7 +8,8 @@ import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { ActionSheet, type MenuAction } from '@/components/ui/ActionSheet';
-import { moveItem, type ItemPreview } from '@/lib/collections/items';
+import { type ItemPreview } from '@/lib/collections/items';
+import { moveItem } from '@/lib/moveItem';
 
 import { SortableItemRow, type RowDrag } from './SortableItemRow';
 

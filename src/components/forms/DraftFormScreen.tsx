@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -73,7 +74,10 @@ export function DraftFormScreen({
         </>
       }
     >
-      {children}
+      {/* A publish waits for its uploads, and would not include a change made meanwhile. */}
+      <View className="gap-5" style={{ pointerEvents: isSubmitting ? 'none' : 'auto' }}>
+        {children}
+      </View>
     </FormScreen>
   );
 }

@@ -5,27 +5,27 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { InlineError } from '@/components/layout/InlineError';
-import { PlaceRow } from '@/components/search/PlaceRow';
+import { SettlementRow } from '@/components/search/SettlementRow';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
-import { usePlaceSearch } from '@/hooks/map/usePlaceSearch';
+import { useSettlementSearch } from '@/hooks/map/useSettlementSearch';
 import type { Position } from '@/lib/geo/bounds';
 import { formatCoordinates, hasCoordinateSyntax, parseCoordinates } from '@/lib/geo/coordinates';
 
 interface PinSuggestionsProps {
   text: string;
   onSelectCoordinates: (position: Position) => void;
-  onSelectPlace: (position: Position) => void;
+  onSelectSettlement: (position: Position) => void;
 }
 
-function PlaceSuggestions({
+function SettlementSuggestions({
   text,
-  onSelectPlace,
+  onSelectSettlement,
 }: Omit<PinSuggestionsProps, 'onSelectCoordinates'>) {
   const { t } = useTranslation();
-  const { settlements, isSettled, error, refetch } = usePlaceSearch(text);
+  const { settlements, isSettled, error, refetch } = useSettlementSearch(text);
   if (error) return <InlineError error={error} onRetry={refetch} />;
   if (isSettled && settlements.length === 0) {
     return (
@@ -42,10 +42,10 @@ function PlaceSuggestions({
         <View className="px-4 py-1">
           {settlements.length === 0 && <RowsSkeleton rowCount={3} isRound />}
           {settlements.map((settlement) => (
-            <PlaceRow
+            <SettlementRow
               key={settlement.id}
               settlement={settlement}
-              onPress={() => onSelectPlace(settlement)}
+              onPress={() => onSelectSettlement(settlement)}
             />
           ))}
         </View>
@@ -54,8 +54,12 @@ function PlaceSuggestions({
   );
 }
 
-/** What the pin picker offers for the typed text: those coordinates, or matching places. */
-export function PinSuggestions({ text, onSelectCoordinates, onSelectPlace }: PinSuggestionsProps) {
+/** What the pin picker offers for the typed text: those coordinates, or matching settlements. */
+export function PinSuggestions({
+  text,
+  onSelectCoordinates,
+  onSelectSettlement,
+}: PinSuggestionsProps) {
   const { t } = useTranslation();
   const position = parseCoordinates(text);
   if (position) {
@@ -71,5 +75,5 @@ export function PinSuggestions({ text, onSelectCoordinates, onSelectPlace }: Pin
     );
   }
   if (hasCoordinateSyntax(text)) return <Notice icon={Info} text={t('map.pin.coordinatesHelp')} />;
-  return <PlaceSuggestions text={text} onSelectPlace={onSelectPlace} />;
+  return <SettlementSuggestions text={text} onSelectSettlement={onSelectSettlement} />;
 }

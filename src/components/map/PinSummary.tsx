@@ -24,7 +24,7 @@ function SummaryRow({ title, detail }: { title: string; detail: string }) {
   );
 }
 
-function PlacedPinSummary({ pin }: { pin: Position }) {
+function PinPositionSummary({ pin }: { pin: Position }) {
   const { t } = useTranslation();
   const regionLabel = useRegionLabel(pin);
   return (
@@ -34,6 +34,6 @@ function PlacedPinSummary({ pin }: { pin: Position }) {
 
 export function PinSummary({ pin }: { pin: Position | null }) {
   const { t } = useTranslation();
-  if (pin) return <PlacedPinSummary pin={pin} />;
+  if (pin) return <PinPositionSummary pin={pin} />;
   return <SummaryRow title={t('map.pin.emptyTitle')} detail={t('map.pin.emptyHint')} />;
 }

@@ -5,7 +5,8 @@ import {
 } from '@dev/testing/factories/media';
 import { createApiError, FakeApi } from '@dev/testing/FakeApi';
 import { createFakeServices } from '@dev/testing/fakeServices';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '@dev/testing/interactions';
+import { act, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { httpClient } from '@/api/client';
@@ -17,7 +18,6 @@ import { MediaField } from './MediaField';
 function renderField(initialValue: DraftMedia[] = []) {
   const api = new FakeApi();
   const services = createFakeServices();
-  const user = userEvent.setup();
   httpClient.defaults.adapter = api.adapter;
 
   function Form() {
@@ -33,12 +33,11 @@ function renderField(initialValue: DraftMedia[] = []) {
       <Form />
     </ServicesContext>,
   );
-  const pressButton = (name: string) => user.press(screen.getByRole('button', { name }));
   async function addFiles(...files: PickedFile[]) {
     services.media.queuePickedFiles(...files);
     await pressButton('Add photos or video');
   }
-  return { service: services.media, upload, addFiles, pressButton };
+  return { service: services.media, upload, addFiles };
 }
 
 describe('MediaField', () => {
@@ -69,7 +68,7 @@ describe('MediaField', () => {
   });
 
   it('keeps a failed item until Retry uploads it', async () => {
-    const { upload, addFiles, pressButton } = renderField();
+    const { upload, addFiles } = renderField();
     upload.mockRejectedValueOnce(createApiError(429, 'rate_limited'));
     await addFiles(createPickedFile());
     await screen.findByText(/Too many attempts/);
@@ -80,7 +79,7 @@ describe('MediaField', () => {
   });
 
   it('reorders items from their menu', async () => {
-    const { addFiles, pressButton } = renderField();
+    const { addFiles } = renderField();
     await addFiles(createPickedFile(), createPickedFile({ kind: 'video' }));
 
     await pressButton('Video 2');
@@ -90,7 +89,7 @@ describe('MediaField', () => {
   });
 
   it('removes an item with its file', async () => {
-    const { service, addFiles, pressButton } = renderField();
+    const { service, addFiles } = renderField();
     await addFiles(createPickedFile());
     await screen.findByLabelText('Photo 1 uploaded');
 

@@ -52,14 +52,14 @@ export function MediaField({ label, error, allowsVideo = false, ...options }: Me
               key={item.fileName}
               size={cellSize}
               onDrop={(offset) =>
-                field.moveItem(item, findDropIndex(index, offset, COLUMN_COUNT, value.length))
+                field.moveItem(index, findDropIndex(index, offset, COLUMN_COUNT, value.length))
               }
             >
               <MediaTile
                 item={item}
                 index={index}
                 itemCount={value.length}
-                onMove={(targetIndex) => field.moveItem(item, targetIndex)}
+                onMove={(targetIndex) => field.moveItem(index, targetIndex)}
                 onRemove={() => field.removeItem(item)}
               />
             </DraggableCell>

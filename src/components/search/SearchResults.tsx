@@ -18,11 +18,11 @@ import { useSpotCountLabel } from '@/hooks/spots/useSpotCountLabel';
 import { resetFilter } from '@/stores/filterStore';
 import { addRecentSearch } from '@/stores/recentSearchStore';
 
-import { PlaceResults } from './PlaceResults';
+import { SettlementResults } from './SettlementResults';
 import { SearchScrollView } from './SearchScrollView';
 import { TypeResults } from './TypeResults';
 
-/** Few enough that the places below them stay in reach. */
+/** Few enough that the settlements below them need no scrolling. */
 const PREVIEW_SPOT_COUNT = 4;
 
 interface SearchResultsProps {
@@ -108,7 +108,7 @@ export function SearchResults({ query, origin, isComposing, onClearQuery }: Sear
             action={{ label: t('common.clearFilter'), onPress: resetFilter }}
           />
         )}
-      <PlaceResults settlements={settlements} origin={origin} />
+      <SettlementResults settlements={settlements} origin={origin} />
     </SearchScrollView>
   );
 }

@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/testing/interactions';
 import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
@@ -32,13 +33,11 @@ async function openSpot(spot = japaneseSpot) {
   );
   const app = await renderApp({ api, route: { name: 'SpotDetail', params: { spotId: spot.id } } });
   await screen.findByRole('button', { name: 'Share' });
-  const pressButton = async (name: string | RegExp) =>
-    app.user.press(await screen.findByRole('button', { name }));
-  return { ...app, server, listTargets, translate, pressButton };
+  return { ...app, server, listTargets, translate };
 }
 
 it('translates in place, labels the result, and returns to the original', async () => {
-  const { pressButton } = await openSpot();
+  await openSpot();
 
   await pressButton(/Translate to English/);
 
@@ -53,7 +52,7 @@ it('translates in place, labels the result, and returns to the original', async 
 });
 
 it('shows progress over the original, and can be cancelled', async () => {
-  const { pressButton, translate } = await openSpot();
+  const { translate } = await openSpot();
   translate.mockReturnValue(new Promise(() => {}));
 
   await pressButton(/Translate to English/);
@@ -94,7 +93,7 @@ it.each([
   ],
   ['a provider failure', createApiError(503, 'translation_failed'), true, /service is unavailable/],
 ])('keeps the original and says why after %s', async (_, error, isOnline, expectedToast) => {
-  const { pressButton, translate } = await openSpot();
+  const { translate } = await openSpot();
   translate.mockRejectedValue(error);
   setDeviceOnline(isOnline);
 
@@ -107,10 +106,10 @@ it.each([
 
 it('opens a translation that was read once without a request', async () => {
   const firstVisit = await openSpot();
-  await firstVisit.pressButton(/Translate to English/);
+  await pressButton(/Translate to English/);
   await screen.findByText('en: 朝が良い');
   firstVisit.unmount();
-  const { pressButton, translate } = await openSpot();
+  const { translate } = await openSpot();
   setDeviceOnline(false);
 
   await pressButton(/Translate to English/);
@@ -120,7 +119,7 @@ it('opens a translation that was read once without a request', async () => {
 });
 
 it('translates again when the spot is edited while its translation is shown', async () => {
-  const { pressButton, server, queryCache } = await openSpot();
+  const { server, queryCache } = await openSpot();
   await pressButton(/Translate to English/);
   await screen.findByText('en: 朝が良い');
 
@@ -131,7 +130,7 @@ it('translates again when the spot is edited while its translation is shown', as
 });
 
 it('reloads the spot when the translation is of a newer revision', async () => {
-  const { pressButton, server } = await openSpot();
+  const { server } = await openSpot();
   server.spot = { ...japaneseSpot, tips: '夜が良い', revision: 1 };
 
   await pressButton(/Translate to English/);
@@ -143,7 +142,7 @@ it('reloads the spot when the translation is of a newer revision', async () => {
 it('lists languages in their own script, recent ones first', async () => {
   rememberLanguage('fr');
   rememberLanguage('zh');
-  const { pressButton } = await openSpot();
+  await openSpot();
 
   await pressButton('Language');
 
@@ -154,7 +153,7 @@ it('lists languages in their own script, recent ones first', async () => {
 });
 
 it('remembers a right-to-left choice and aligns its text to the right', async () => {
-  const { pressButton, user } = await openSpot();
+  const { user } = await openSpot();
   await pressButton('Language');
 
   await user.press(await screen.findByRole('radio', { name: /العربية/ }));
@@ -168,7 +167,7 @@ it('remembers a right-to-left choice and aligns its text to the right', async ()
 
 it('lists the stored languages when the server is unreachable', async () => {
   storeTranslation(japaneseSpot, 'de', createTranslation(japaneseSpot, 'de'));
-  const { pressButton, listTargets } = await openSpot();
+  const { listTargets } = await openSpot();
   listTargets.mockRejectedValue(createNetworkError());
 
   await pressButton('Language');
@@ -177,7 +176,7 @@ it('lists the stored languages when the server is unreachable', async () => {
 });
 
 it('copies the original name of a translated spot', async () => {
-  const { pressButton } = await openSpot();
+  await openSpot();
   await pressButton(/Translate to English/);
 
   await pressButton(/^千本鳥居 · /);
@@ -188,7 +187,7 @@ it('copies the original name of a translated spot', async () => {
 });
 
 it('translates a spot in the reader’s own language from the menu', async () => {
-  const { pressButton, user } = await openSpot(createSpotDetail({ sourceLang: 'en' }));
+  const { user } = await openSpot(createSpotDetail({ sourceLang: 'en' }));
   await pressButton('More actions');
   await pressButton('Translate');
 

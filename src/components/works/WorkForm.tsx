@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { DraftFormScreen } from '@/components/forms/DraftFormScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -13,37 +12,33 @@ import { WorkMediaField } from './WorkMediaField';
 export function WorkForm({ work, spot }: WorkFormSource) {
   const { t } = useTranslation();
   const { form, draft, submitForm } = useWorkForm({ work, spot });
-  const { isSubmitting } = form.formState;
   return (
     <DraftFormScreen
       title={t(work ? 'works.form.editTitle' : 'works.form.createTitle')}
       submitLabel={work && t('common.form.saveChanges')}
       draft={draft}
-      isSubmitting={isSubmitting}
+      isSubmitting={form.formState.isSubmitting}
       onSubmit={() => void submitForm()}
     >
-      {/* Publishing waits for the uploads, and would not include a change made meanwhile. */}
-      <View className="gap-5" style={{ pointerEvents: isSubmitting ? 'none' : 'auto' }}>
-        {!work && <WorkMediaField form={form} />}
-        <FormTextField
-          control={form.control}
-          name="caption"
-          label={t('works.fields.caption')}
-          placeholder={t('works.form.captionPlaceholder')}
-          characterLimit={MAX_WORK_TEXT_LENGTH}
-          multiline
-        />
-        <SpotLinkField control={form.control} />
-        <CameraFields control={form.control} />
-        <FormTextField
-          control={form.control}
-          name="processing"
-          label={t('works.fields.processing')}
-          placeholder={t('works.form.processingPlaceholder')}
-          characterLimit={MAX_WORK_TEXT_LENGTH}
-          multiline
-        />
-      </View>
+      {!work && <WorkMediaField form={form} />}
+      <FormTextField
+        control={form.control}
+        name="caption"
+        label={t('works.fields.caption')}
+        placeholder={t('works.form.captionPlaceholder')}
+        characterLimit={MAX_WORK_TEXT_LENGTH}
+        multiline
+      />
+      <SpotLinkField control={form.control} />
+      <CameraFields control={form.control} />
+      <FormTextField
+        control={form.control}
+        name="processing"
+        label={t('works.fields.processing')}
+        placeholder={t('works.form.processingPlaceholder')}
+        characterLimit={MAX_WORK_TEXT_LENGTH}
+        multiline
+      />
     </DraftFormScreen>
   );
 }

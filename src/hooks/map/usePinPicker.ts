@@ -7,7 +7,7 @@ import { usePinPickerStore } from '@/stores/pinPickerStore';
 import { getLastViewedBounds, useMapCamera } from './useMapCamera';
 
 const EXACT_RADIUS_METERS = 200;
-const PLACE_RADIUS_METERS = 2500;
+const SETTLEMENT_RADIUS_METERS = 2500;
 // In a wider view a fingertip covers kilometres, so a tap also zooms in for a second, finer one.
 const MAX_PRECISE_LONGITUDE_SPAN = 0.5;
 const TAP_ZOOM_FACTOR = 1 / 8;
@@ -23,21 +23,21 @@ export function usePinPicker() {
       : getLastViewedBounds(),
   );
 
-  function placePin({ lat, lng }: Position): void {
+  function movePin({ lat, lng }: Position): void {
     Keyboard.dismiss();
     setText('');
     setPin({ lat, lng });
   }
 
-  function placePinAndShow(position: Position, radiusMeters: number): void {
-    placePin(position);
+  function movePinAndCamera(position: Position, radiusMeters: number): void {
+    movePin(position);
     camera.moveTo(createBoundsAround(position, radiusMeters));
   }
 
-  function placePinAtTap(position: Position): void {
+  function movePinToTap(position: Position): void {
     // While suggestions are open, a tap beside them only closes them.
     if (text !== '') return setText('');
-    placePin(position);
+    movePin(position);
     if (getLongitudeSpan(camera.visibleBounds) > MAX_PRECISE_LONGITUDE_SPAN) {
       camera.centerOn(position, TAP_ZOOM_FACTOR);
     }
@@ -48,9 +48,10 @@ export function usePinPicker() {
     text,
     setText,
     camera,
-    placePin,
-    placePinAtTap,
-    placePinExactly: (position: Position) => placePinAndShow(position, EXACT_RADIUS_METERS),
-    placePinAtPlace: (position: Position) => placePinAndShow(position, PLACE_RADIUS_METERS),
+    movePin,
+    movePinToTap,
+    movePinToPosition: (position: Position) => movePinAndCamera(position, EXACT_RADIUS_METERS),
+    movePinToSettlement: (position: Position) =>
+      movePinAndCamera(position, SETTLEMENT_RADIUS_METERS),
   };
 }

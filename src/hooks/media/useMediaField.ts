@@ -9,6 +9,7 @@ import {
   type MediaLimits,
   type RefusalReason,
 } from '@/lib/media/draftMedia';
+import { moveItem } from '@/lib/moveItem';
 import { useServices } from '@/services/services';
 import { useUploadError } from '@/stores/uploadStore';
 
@@ -56,11 +57,6 @@ export function useMediaField({ value, onChange, ...limits }: MediaFieldOptions)
     void deleteDraftFile(service, fileName);
   }
 
-  function moveItem(item: DraftMedia, index: number): void {
-    const otherItems = value.filter(({ fileName }) => fileName !== item.fileName);
-    onChange([...otherItems.slice(0, index), item, ...otherItems.slice(index)]);
-  }
-
   const limitValues = { maxImageCount, seconds: MAX_VIDEO_SECONDS, megabytes: MAX_VIDEO_MEGABYTES };
   const errorMessages = refusalReasons.map((reason) => t(`media.refusals.${reason}`, limitValues));
   if (uploadError) errorMessages.push(describeUploadError(uploadError));
@@ -68,7 +64,7 @@ export function useMediaField({ value, onChange, ...limits }: MediaFieldOptions)
   return {
     addItems,
     removeItem,
-    moveItem,
+    moveItem: (fromIndex: number, toIndex: number) => onChange(moveItem(value, fromIndex, toIndex)),
     isPicking,
     limitsText: t(allowsVideo ? 'media.limitsWithVideo' : 'media.limits', limitValues),
     errorText: errorMessages.join('\n'),

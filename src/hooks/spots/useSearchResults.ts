@@ -8,7 +8,7 @@ import { convertFilterToQuery, useFilterStore } from '@/stores/filterStore';
 import { SPOT_TYPES } from '@/theme/spotTypeIcons';
 
 /**
- * Spots, places and types for a non-empty `query`. Each response is cached under its own query,
+ * Spots, settlements and types for a non-empty `query`. Each response is cached under its own query,
  * so a slow earlier one never replaces a newer one. The previous results stay until then.
  */
 export function useSearchResults(query: string) {

@@ -11,12 +11,6 @@ export interface ItemPreview {
   spotType: Schemas['SpotType'] | null;
 }
 
-export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
-  const movedItems = [...items];
-  movedItems.splice(toIndex, 0, ...movedItems.splice(fromIndex, 1));
-  return movedItems;
-}
-
 /**
  * Applies to `draftIds` what was added and removed elsewhere since the draft began at `baseIds`, so
  * that saving an old draft does not undo those changes.

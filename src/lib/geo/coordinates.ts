@@ -69,7 +69,7 @@ export function parseCoordinates(text: string): Position | null {
   return isValid ? { lat: lat.degrees, lng: lng.degrees } : null;
 }
 
-/** True if `text` has digits and only coordinate symbols, so it is no place name. */
+/** True if `text` has digits and only coordinate symbols, so it is no settlement name. */
 export function hasCoordinateSyntax(text: string): boolean {
   return /^(?=.*\d)[\d\s.,;+\-°'"NSEW]+$/.test(normalizeSymbols(text));
 }

@@ -1,6 +1,7 @@
 import { createAccount, createUserProfile, signInAs } from '@dev/testing/factories/accounts';
 import { createApiError, createPage, FakeApi } from '@dev/testing/FakeApi';
 import { createMediaDetail, createPickedFile } from '@dev/testing/factories/media';
+import { pressButton } from '@dev/testing/interactions';
 import { getCurrentRoute, renderApp } from '@dev/testing/renderApp';
 import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -12,10 +13,6 @@ import { addRecentSearch, useRecentSearchStore } from '@/stores/recentSearchStor
 import { readStoredSession, writeStoredSession } from '@/stores/sessionStorage';
 
 const user = userEvent.setup();
-
-async function pressButton(name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name }));
-}
 
 async function confirmDialog(title: string, buttonName: string) {
   const dialog = within(await screen.findByLabelText(title));

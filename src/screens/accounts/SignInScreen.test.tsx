@@ -1,15 +1,15 @@
 import { createAccount, signInAs } from '@dev/testing/factories/accounts';
 import { createApiError, createNetworkError, FakeApi } from '@dev/testing/FakeApi';
+import { pressButton } from '@dev/testing/interactions';
 import { getCurrentRoute, renderApp } from '@dev/testing/renderApp';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { requireAccount } from '@/hooks/accounts/requireAccount';
 import { navigationRef } from '@/navigation/RootStack';
 import { useAccountStore } from '@/stores/accountStore';
 import { readStoredSession } from '@/stores/sessionStorage';
 
-const user = userEvent.setup();
 const account = createAccount();
 
 function createSignInApi(signedInAccount = account, isNewUser = false) {
@@ -28,10 +28,6 @@ async function openGate(api: FakeApi) {
   const app = await renderApp({ api, tab: 'Profile' });
   act(() => requireAccount('like', action));
   return { action, ...app };
-}
-
-async function pressButton(name: string) {
-  await user.press(await screen.findByRole('button', { name }));
 }
 
 async function requestCode(email = account.email) {

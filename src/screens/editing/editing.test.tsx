@@ -1,8 +1,9 @@
 import { createAccount, signInAs } from '@dev/testing/factories/accounts';
 import { createSpotDetail } from '@dev/testing/factories/spots';
 import { createApiError, createNetworkError, createPage, FakeApi } from '@dev/testing/FakeApi';
+import { fillField } from '@dev/testing/interactions';
 import { getCurrentRoute, renderApp, setDeviceOnline } from '@dev/testing/renderApp';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
 import { setDraft } from '@/stores/draftStore';
@@ -16,10 +17,6 @@ const COMPLETE_DRAFT = {
     countryCode: 'NZ',
   },
 };
-
-function typeInField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
 
 describe('a new spot', () => {
   const renderForm = (api = new FakeApi()) => renderApp({ api, route: { name: 'SpotForm' } });
@@ -47,7 +44,7 @@ describe('a new spot', () => {
   it('keeps typed text after the form is closed', async () => {
     signInAs();
     const { unmount } = await renderForm();
-    typeInField('Name', 'Lake Tekapo');
+    fillField('Name', 'Lake Tekapo');
     unmount();
 
     await renderForm();
@@ -114,7 +111,7 @@ describe('an edit that conflicts', () => {
       route: { name: 'SpotForm', params: { spotId: spot.id } },
     });
     await screen.findByLabelText('Getting there');
-    typeInField('Getting there', 'Tube');
+    fillField('Getting there', 'Tube');
     await user.press(screen.getByRole('button', { name: 'Save changes' }));
     await screen.findByText(/changed this to “Ferry”/);
     return { user, editSpot };

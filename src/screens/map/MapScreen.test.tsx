@@ -1,3 +1,4 @@
+import { findButton } from '@dev/testing/interactions';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
@@ -52,8 +53,6 @@ async function renderMap(
   const { user } = await renderApp({ api, tab: 'Map', services });
   return { user, ...services };
 }
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 describe('opening the Map', () => {
   it('shows the whole world on first use, without asking for location', async () => {

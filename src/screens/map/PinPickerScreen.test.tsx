@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/testing/interactions';
 import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/RootStack';
@@ -21,11 +22,9 @@ async function renderPicker(api = new FakeApi()) {
   usePinPickerStore.setState({ onConfirm });
   const { user, services } = await renderApp({ api, route: { name: 'BrowseTypes' } });
   act(() => navigationRef.navigate('PinPicker'));
-  const pressButton = async (name: string | RegExp) =>
-    user.press(await screen.findByRole('button', { name }));
   const typeText = async (text: string) =>
     user.paste(await screen.findByPlaceholderText('Place or coordinates'), text);
-  return { ...services, onConfirm, pressButton, typeText };
+  return { ...services, onConfirm, typeText };
 }
 
 describe('pin picker', () => {
@@ -50,7 +49,7 @@ describe('pin picker', () => {
   });
 
   it('returns typed coordinates while the server is unreachable', async () => {
-    const { typeText, pressButton, onConfirm } = await renderPicker();
+    const { typeText, onConfirm } = await renderPicker();
 
     await typeText('51.5, −0.12');
     await pressButton(/Use these coordinates/);
@@ -70,7 +69,7 @@ describe('pin picker', () => {
   it('returns the position of a chosen place', async () => {
     const api = new FakeApi();
     api.on('get', '/geo/search', () => ({ items: [MUNICH] }));
-    const { typeText, pressButton, onConfirm } = await renderPicker(api);
+    const { typeText, onConfirm } = await renderPicker(api);
 
     await typeText('münch');
     await pressButton(/Bavaria/);
@@ -80,7 +79,7 @@ describe('pin picker', () => {
   });
 
   it('returns the position of the device', async () => {
-    const { location, pressButton, onConfirm } = await renderPicker();
+    const { location, onConfirm } = await renderPicker();
     location.allowOnRequest(MUNICH_POSITION);
 
     await pressButton('Use my position');

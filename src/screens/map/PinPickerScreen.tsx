@@ -22,13 +22,21 @@ const MAP_INSETS = { top: 58, bottom: 0 };
 export function PinPickerScreen({ navigation }: ScreenProps<'PinPicker'>) {
   const { t } = useTranslation();
   const { map } = useServices();
-  const { pin, text, setText, camera, placePin, placePinAtTap, placePinExactly, placePinAtPlace } =
-    usePinPicker();
-  const { devicePosition, isLocating, locateDevice } = useLocateAction(placePinExactly);
+  const {
+    pin,
+    text,
+    setText,
+    camera,
+    movePin,
+    movePinToTap,
+    movePinToPosition,
+    movePinToSettlement,
+  } = usePinPicker();
+  const { devicePosition, isLocating, locateDevice } = useLocateAction(movePinToPosition);
 
   function submitText(): void {
     const position = parseCoordinates(text);
-    if (position) placePinExactly(position);
+    if (position) movePinToPosition(position);
   }
 
   function confirmPin(): void {
@@ -46,9 +54,9 @@ export function PinPickerScreen({ navigation }: ScreenProps<'PinPicker'>) {
           insets={MAP_INSETS}
           devicePosition={devicePosition}
           onBoundsChange={camera.setVisibleBounds}
-          onPress={placePinAtTap}
+          onPress={movePinToTap}
         >
-          {pin && <PinMarker position={pin} onDragEnd={placePin} />}
+          {pin && <PinMarker position={pin} onDragEnd={movePin} />}
         </map.Surface>
         {text === '' && (
           <Button
@@ -71,8 +79,8 @@ export function PinPickerScreen({ navigation }: ScreenProps<'PinPicker'>) {
           {text.trim() !== '' && (
             <PinSuggestions
               text={text.trim()}
-              onSelectCoordinates={placePinExactly}
-              onSelectPlace={placePinAtPlace}
+              onSelectCoordinates={movePinToPosition}
+              onSelectSettlement={movePinToSettlement}
             />
           )}
         </View>

@@ -2,6 +2,7 @@ import { createAccount, signInAs } from '@dev/testing/factories/accounts';
 import { createCollectionDetail } from '@dev/testing/factories/social';
 import { createSpotDetail, createSpotListItem } from '@dev/testing/factories/spots';
 import { createApiError, createPage, FakeApi } from '@dev/testing/FakeApi';
+import { findButton } from '@dev/testing/interactions';
 import { getCurrentRoute, renderApp } from '@dev/testing/renderApp';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
@@ -19,7 +20,6 @@ function createApi() {
   return api;
 }
 
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 const findCheckbox = (name: RegExp) => screen.findByRole('checkbox', { name });
 
 beforeEach(() => signInAs(account));

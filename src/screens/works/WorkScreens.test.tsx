@@ -7,9 +7,10 @@ import {
 import { createSpotDetail, createSpotListItem } from '@dev/testing/factories/spots';
 import { createWork } from '@dev/testing/factories/works';
 import { createApiError, createNetworkError, createPage, FakeApi } from '@dev/testing/FakeApi';
+import { fillField, pressButton } from '@dev/testing/interactions';
 import { renderApp, setDeviceOnline } from '@dev/testing/renderApp';
 import { StackActions } from '@react-navigation/native';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
 import type { PickedFile } from '@/lib/media/draftMedia';
@@ -17,14 +18,6 @@ import { navigationRef } from '@/navigation/RootStack';
 import type { WorkRoutes } from '@/navigation/routes/workRoutes';
 
 const account = createAccount();
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-function fillField(label: string, text: string): void {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
 
 async function waitForDetail(): Promise<void> {
   await screen.findByText('Ask a question or share a tip.');

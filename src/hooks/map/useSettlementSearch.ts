@@ -4,7 +4,7 @@ import { settlementSearchQuery } from '@/api/geo';
 import { useDebouncedValue } from '@/hooks/common/useDebouncedValue';
 
 /** Searches settlements as the user types. `isSettled` is false while the result is for older text. */
-export function usePlaceSearch(text: string) {
+export function useSettlementSearch(text: string) {
   const query = useDebouncedValue(text);
   const { data, error, isPlaceholderData, refetch } = useQuery({
     ...settlementSearchQuery(query),

@@ -9,13 +9,13 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatters } from '@/hooks/common/useFormatters';
 
-interface PlaceRowProps {
+interface SettlementRowProps {
   settlement: Schemas['SettlementSummary'];
   onPress: () => void;
   trailing?: ReactNode;
 }
 
-export function PlaceRow({ settlement, onPress, trailing }: PlaceRowProps) {
+export function SettlementRow({ settlement, onPress, trailing }: SettlementRowProps) {
   const { formatRegion } = useFormatters();
   const primaryName = settlement.match.text === settlement.name ? '' : `${settlement.name} · `;
   return (

@@ -10,17 +10,17 @@ import { useFilterStore } from '@/stores/filterStore';
 import { addRecentSearch } from '@/stores/recentSearchStore';
 import { setSpotOrder } from '@/stores/sortStore';
 
-import { PlaceRow } from './PlaceRow';
+import { SettlementRow } from './SettlementRow';
 
-const MAX_PLACE_COUNT = 5;
+const MAX_SETTLEMENT_COUNT = 5;
 
-interface PlaceResultsProps {
+interface SettlementResultsProps {
   settlements: Schemas['SettlementSummary'][];
   origin: 'discover' | 'map';
 }
 
-/** Choosing a place shows the spots around it, in the view from which search was opened. */
-export function PlaceResults({ settlements, origin }: PlaceResultsProps) {
+/** Choosing a settlement shows the spots around it, in the view from which search was opened. */
+export function SettlementResults({ settlements, origin }: SettlementResultsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
@@ -30,7 +30,7 @@ export function PlaceResults({ settlements, origin }: PlaceResultsProps) {
     view: typeof origin,
   ): void {
     addRecentSearch(match.text);
-    // A region filter could exclude the very place that was chosen.
+    // A region filter could exclude the chosen settlement.
     useFilterStore.setState({ countryCode: null, region: null });
     if (view === 'map') return showOnMap({ kind: 'position', lat, lng });
     setSpotOrder({ sort: 'nearest', lat, lng, originName: match.text });
@@ -41,8 +41,8 @@ export function PlaceResults({ settlements, origin }: PlaceResultsProps) {
   return (
     <>
       <SectionHeader variant="label" title={t('discover.search.places')} />
-      {settlements.slice(0, MAX_PLACE_COUNT).map((settlement) => (
-        <PlaceRow
+      {settlements.slice(0, MAX_SETTLEMENT_COUNT).map((settlement) => (
+        <SettlementRow
           key={settlement.id}
           settlement={settlement}
           onPress={() => showSpotsAround(settlement, origin)}
