@@ -177,3 +177,10 @@ async def test_invalid_box_names_the_field(client, params, field_name):
     response = await client.get("/map/markers", params=WORLD | params)
 
     assert (response.status_code, list(response.json()["fields"])) == (422, [field_name])
+
+
+async def test_subnormal_coordinates_have_markers(client, database):
+    await create_spot(database, lat=89.9, lng=1e-320)
+    await create_events_at(database, [(5e-324, 5e-324)])
+
+    assert len((await get_markers(client))["items"]) == 2

@@ -132,3 +132,10 @@ async def test_country_without_spots_is_no_longer_offered(client, database):
     await change_spot_status(database, await create_spot(database), ContentStatus.DELETED)
 
     assert await get_regions(client, countryCode="GB") == {"countries": [], "regions": []}
+
+
+async def test_bounds_shrink_when_the_outermost_spot_is_hidden(client, database, spots):
+    await change_spot_status(database, spots[2], ContentStatus.HIDDEN)
+
+    bounds = (await get_regions(client))["countries"][0]["bounds"]
+    assert bounds == {"west": 9.7, "south": 46.3, "east": 10.1, "north": 46.7}

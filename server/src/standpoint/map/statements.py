@@ -76,7 +76,7 @@ def select_cell_spots(
 
 
 def select_marker_columns(cells: FromClause, spots: LateralFromClause) -> Statement:
-    return select(spots.c["spot_id", "lat", "lng", "type"]).join_from(cells, spots, true())
+    return select(*spots.c["spot_id", "lat", "lng", "type"]).join_from(cells, spots, true())
 
 
 @cache
@@ -104,8 +104,8 @@ def select_sampled_spots(names: ParameterNames, *, has_type_filter: bool) -> Sta
 def select_events(names: ParameterNames) -> Statement:
     """Select upcoming events: first the soonest of each grid cell, then the second, and so on."""
     cell = (
-        func.floor(Dynamic.event_lng / bindparam("cell_width", type_=Float)),
-        func.floor(Dynamic.event_lat / bindparam("cell_height", type_=Float)),
+        func.floor((Dynamic.event_lng + 180) / bindparam("cell_width", type_=Float)),
+        func.floor((Dynamic.event_lat + 90) / bindparam("cell_height", type_=Float)),
     )
     soonest_first = (Dynamic.event_start, Dynamic.id)
     statement = select(Dynamic.id, Dynamic.event_lat, Dynamic.event_lng).where(

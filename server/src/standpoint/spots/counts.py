@@ -1,10 +1,10 @@
 """Maintains the number and the bounds of active spots by type and area."""
 
-from collections import Counter, defaultdict
+from collections import defaultdict
 from collections.abc import Sequence
 from typing import NamedTuple
 
-from sqlalchemy import case, func, select, update
+from sqlalchemy import case, func, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -27,18 +27,19 @@ class CountedSpot(NamedTuple):
     lng: float
 
 
-def list_count_keys(spot: CountedSpot) -> set[CountKey]:
-    return {
-        CountKey("", "", spot.type),
-        CountKey("", spot.country_code, spot.type),
-        CountKey(spot.region, spot.country_code, spot.type),
-    }
+def group_by_key(spots: Sequence[CountedSpot]) -> defaultdict[CountKey, list[CountedSpot]]:
+    """Put each spot under the world, its country and, if it has one, its region."""
+    spots_by_key = defaultdict(list)
+    for spot in spots:
+        for area in {("", ""), ("", spot.country_code), (spot.region, spot.country_code)}:
+            spots_by_key[CountKey(*area, spot.type)].append(spot)
+    return spots_by_key
 
 
 def compute_bounds(spots: Sequence[CountedSpot]) -> dict[str, float | None]:
     latitudes = [spot.lat for spot in spots]
     longitudes = [spot.lng for spot in spots]
-    shifted_longitudes = [lng % 360 for lng in longitudes]
+    shifted_longitudes = [lng + 360 if lng < 0 else lng for lng in longitudes]
     return {
         "south": min(latitudes, default=None),
         "north": max(latitudes, default=None),
@@ -55,17 +56,13 @@ async def update_counts(
     """Apply a change that `spot_positions` already reflects."""
     if added == removed:
         return
-    added_by_key: dict[CountKey, list[CountedSpot]] = defaultdict(list)
-    for spot in added:
-        for key in list_count_keys(spot):
-            added_by_key[key].append(spot)
-    removed_counts = Counter(key for spot in removed for key in list_count_keys(spot))
+    added_by_key, removed_by_key = group_by_key(added), group_by_key(removed)
     # One order of keys for all transactions prevents a deadlock between them.
     rows = [
         key._asdict()
-        | {"spot_count": len(added_by_key[key]) - removed_counts[key]}
+        | {"spot_count": len(added_by_key[key]) - len(removed_by_key[key])}
         | compute_bounds(added_by_key[key])
-        for key in sorted(added_by_key.keys() | removed_counts.keys())
+        for key in sorted(added_by_key.keys() | removed_by_key.keys())
     ]
     statement = insert(SpotCount)
     new = statement.excluded
@@ -82,9 +79,19 @@ async def update_counts(
         },
     )
     await session.execute(upsert.execution_options(render_nulls=True), rows)
-    for key in removed_counts:
-        if key.country_code:
+    # Nothing reads the bounds of the world.
+    for key, spots in removed_by_key.items():
+        if spots and key.country_code and await touches_bounds(session, key, spots):
             await shrink_bounds(session, key)
+
+
+async def touches_bounds(
+    session: AsyncSession, key: CountKey, spots: Sequence[CountedSpot]
+) -> bool:
+    edges = (getattr(SpotCount, name) == value for name, value in compute_bounds(spots).items())
+    return bool(
+        await session.scalar(select(or_(*edges)).select_from(SpotCount).filter_by(**key._asdict()))
+    )
 
 
 async def shrink_bounds(session: AsyncSession, key: CountKey) -> None:

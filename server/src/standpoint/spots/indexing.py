@@ -10,6 +10,9 @@ from standpoint.spots.index_models import SpotPosition, SpotTerm
 from standpoint.spots.models import Spot
 from standpoint.spots.terms import list_spot_terms
 
+# Removes subnormal coordinates, whose unit vector PostgreSQL refuses as an underflow.
+COORDINATE_DIGITS = 15
+
 
 def get_filter_values(spot: Spot) -> dict[str, object]:
     return {
@@ -43,11 +46,11 @@ async def replace_terms(session: AsyncSession, spot: Spot) -> None:
 
 async def replace_position(session: AsyncSession, spot: Spot) -> None:
     removed = await delete_positions(session, SpotPosition.spot_id == spot.id)
+    lat, lng = round(spot.lat, COORDINATE_DIGITS), round(spot.lng, COORDINATE_DIGITS)
     if spot.status != ContentStatus.DELETED:
-        geohash = encode_integer_geohash(spot.lat, spot.lng)
-        values = get_filter_values(spot) | {"lat": spot.lat, "lng": spot.lng, "geohash": geohash}
-        await session.execute(insert(SpotPosition), values)
-    counted_spot = CountedSpot(spot.region, spot.country_code, spot.type, spot.lat, spot.lng)
+        position = {"lat": lat, "lng": lng, "geohash": encode_integer_geohash(lat, lng)}
+        await session.execute(insert(SpotPosition), get_filter_values(spot) | position)
+    counted_spot = CountedSpot(spot.region, spot.country_code, spot.type, lat, lng)
     added = [counted_spot] if spot.status == ContentStatus.ACTIVE else []
     await update_counts(session, added=added, removed=removed)
 
