@@ -75,7 +75,12 @@ export function DraftFormScreen({
       }
     >
       {/* A publish waits for its uploads, and would not include a change made meanwhile. */}
-      <View className="gap-5" style={{ pointerEvents: isSubmitting ? 'none' : 'auto' }}>
+      <View
+        // Otherwise the change of pointerEvents moves every field to another native parent.
+        collapsable={false}
+        className="gap-5"
+        style={{ pointerEvents: isSubmitting ? 'none' : 'auto' }}
+      >
         {children}
       </View>
     </FormScreen>
