@@ -9,10 +9,10 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.spot_data import get_seed_spot_id
+from dev.seed.users import load_users_by_email
 from standpoint.collections.models import Collection, ItemKind
 from standpoint.collections.service import insert_collection
 from standpoint.core.clock import get_current_time
-from standpoint.users.models import User
 from standpoint.works.models import Work
 
 DATA_PATH = Path(__file__).parent / "data" / "collections.toml"
@@ -32,12 +32,12 @@ async def list_work_ids(session: AsyncSession, spot_ids: list[UUID]) -> list[UUI
 
 
 async def seed_collections(session: AsyncSession) -> None:
-    user_ids = {user.email: user.id for user in await session.scalars(select(User))}
+    users = await load_users_by_email(session)
     samples = tomllib.loads(DATA_PATH.read_text(encoding="utf-8"))
     for index, (key, sample) in enumerate(samples.items()):
         collection = Collection(
             id=get_seed_collection_id(key),
-            owner_id=user_ids[sample["owner_email"]],
+            owner_id=users[sample["owner_email"]].id,
             title=sample["title"],
             description=sample.get("description", ""),
             item_kind=ItemKind(sample["item_kind"]),

@@ -11,12 +11,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.collections import get_seed_collection_id
 from dev.seed.spot_data import get_seed_spot_id
+from dev.seed.users import load_users_by_local_part
 from standpoint.comments.counters import recount_comments
 from standpoint.comments.models import Comment
 from standpoint.content.queries import get_visible_target
 from standpoint.core.clock import get_current_time
 from standpoint.core.targets import Target, TargetType
-from standpoint.users.models import User
 from standpoint.works.models import Work
 
 DATA_PATH = Path(__file__).parent / "data" / "comments.toml"
@@ -29,15 +29,14 @@ async def insert_comment_threads(
     session: AsyncSession, target: Target, threads: Sequence[SampleThread]
 ) -> None:
     """Spread the comments, in order, between the target's creation and now."""
-    users = await session.scalars(select(User))
-    user_ids = {user.email.partition("@")[0]: user.id for user in users}
+    users = await load_users_by_local_part(session)
     created_at: datetime = (await get_visible_target(session, target, None)).created_at
     for thread in threads:
         parent_id: UUID | None = None
         for author, body in thread:
             created_at += (get_current_time() - created_at) / 2
             comment = Comment(
-                author_id=user_ids[author],
+                author_id=users[author].id,
                 parent_id=parent_id,
                 body=body,
                 created_at=created_at,

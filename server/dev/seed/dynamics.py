@@ -5,18 +5,17 @@ from datetime import datetime, timedelta
 from pathlib import Path
 from uuid import NAMESPACE_URL, UUID, uuid5
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.comments import insert_comment_threads
 from dev.seed.spot_data import load_seed_spots
+from dev.seed.users import load_users_by_local_part
 from dev.seed.works import CREDIT_FORMATS, store_photos
 from standpoint.core.clock import get_current_time
 from standpoint.core.targets import Target, TargetType
 from standpoint.dynamics.models import Dynamic, DynamicCategory
 from standpoint.dynamics.service import insert_dynamic
 from standpoint.media.store import MediaStore
-from standpoint.users.models import User
 
 DATA_PATH = Path(__file__).parent / "data" / "dynamics.toml"
 
@@ -26,7 +25,7 @@ def get_seed_dynamic_id(key: str) -> UUID:
 
 
 async def seed_dynamics(session: AsyncSession, media_store: MediaStore) -> None:
-    users = {user.email.partition("@")[0]: user for user in await session.scalars(select(User))}
+    users = await load_users_by_local_part(session)
     spots = {spot.key: spot for spot in load_seed_spots()}
     now = get_current_time()
     for key, sample in tomllib.loads(DATA_PATH.read_text(encoding="utf-8")).items():

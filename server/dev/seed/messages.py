@@ -5,7 +5,13 @@ from datetime import timedelta
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.seed.users import MEMBER_EMAIL, MODERATOR_EMAIL, SEED_LOGINS, USER_EMAIL
+from dev.seed.users import (
+    MEMBER_EMAIL,
+    MODERATOR_EMAIL,
+    SEED_LOGINS,
+    USER_EMAIL,
+    load_users_by_email,
+)
 from standpoint.comments.models import Comment
 from standpoint.core.clock import get_current_time
 from standpoint.core.targets import Target, TargetType
@@ -117,7 +123,7 @@ async def seed_notifications(session: AsyncSession, user: User) -> None:
 
 
 async def seed_messages(session: AsyncSession) -> None:
-    users = {user.email: user for user in await session.scalars(select(User))}
+    users = await load_users_by_email(session)
     for lines in CONVERSATIONS:
         await seed_conversation(session, users, lines)
     for email in SEED_LOGINS:

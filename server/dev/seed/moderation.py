@@ -1,15 +1,14 @@
 """Fills the moderation queue. The first post gets enough reports to be hidden."""
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.dynamics import get_seed_dynamic_id
 from dev.seed.spot_data import get_seed_spot_id
+from dev.seed.users import load_users_by_email
 from standpoint.core.targets import Target, TargetType
 from standpoint.moderation.models import ReportReason
 from standpoint.moderation.schemas import ReportCreate
 from standpoint.moderation.service import create_report
-from standpoint.users.models import User
 
 REASONS_BY_TARGET = {
     Target(TargetType.DYNAMIC, get_seed_dynamic_id("buy-presets")): [
@@ -24,8 +23,8 @@ REPORTER_EMAILS = ["haruto@example.com", "wei@example.com", "ana@example.com"]
 
 
 async def seed_moderation(session: AsyncSession) -> None:
-    reporter_ids = {user.email: user.id for user in await session.scalars(select(User))}
+    users = await load_users_by_email(session)
     for target, reasons in REASONS_BY_TARGET.items():
         for email, reason in zip(REPORTER_EMAILS, reasons, strict=False):
             body = ReportCreate(target_type=target.type, target_id=target.id, reason=reason)
-            await create_report(session, reporter_ids[email], body)
+            await create_report(session, users[email].id, body)

@@ -1,13 +1,11 @@
 from datetime import timedelta
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.spot_data import get_seed_spot_id
-from dev.seed.users import MEMBER_EMAIL, USER_EMAIL
+from dev.seed.users import MEMBER_EMAIL, USER_EMAIL, load_users_by_email
 from standpoint.spots.models import Spot
 from standpoint.spots.revision_models import SpotRevision
-from standpoint.users.models import User
 
 # Spot key, editor, field, and the text that the edit replaced with the seeded one.
 SEED_EDITS = [
@@ -20,7 +18,7 @@ SEED_EDITS = [
 
 
 async def seed_revisions(session: AsyncSession) -> None:
-    user_ids_by_email = {user.email: user.id for user in await session.scalars(select(User))}
+    users = await load_users_by_email(session)
     for key, editor_email, field_name, earlier_text in SEED_EDITS:
         spot = await session.get_one(Spot, get_seed_spot_id(key))
         spot.revision += 1
@@ -28,7 +26,7 @@ async def seed_revisions(session: AsyncSession) -> None:
         revision = SpotRevision(
             spot_id=spot.id,
             number=spot.revision,
-            editor_id=user_ids_by_email[editor_email],
+            editor_id=users[editor_email].id,
             before={field_name: earlier_text},
             after={field_name: getattr(spot, field_name)},
             created_at=spot.updated_at,

@@ -53,13 +53,13 @@ class SeedSpot(BaseModel):
 
 
 def get_seed_spot_id(key: str) -> UUID:
-    """Returns the id that the spot with `key` has in every seeded database."""
+    """Return the id that the spot with `key` has in every seeded database."""
     return uuid5(NAMESPACE_URL, f"standpoint://spots/{key}")
 
 
 @cache
 def load_seed_spots() -> tuple[SeedSpot, ...]:
-    """Returns all sample spots, newest first. Unranked spots sort by id, which mixes the types."""
+    """Return all sample spots, newest first. Unranked spots sort by id, which mixes the types."""
     seed_spots = [
         SeedSpot(key=key, type=spot_type, **fields)
         for spot_type in SpotType

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from pwdlib import PasswordHash
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standpoint.core.clock import get_current_time
@@ -38,3 +39,13 @@ async def seed_users(session: AsyncSession) -> None:
             user.role = UserRole.MODERATOR
         session.add(user)
     await session.flush()
+
+
+async def load_users_by_email(session: AsyncSession) -> dict[str, User]:
+    return {user.email: user for user in await session.scalars(select(User))}
+
+
+async def load_users_by_local_part(session: AsyncSession) -> dict[str, User]:
+    """The data files name a user by the part of their address before the "@"."""
+    users = await load_users_by_email(session)
+    return {email.partition("@")[0]: user for email, user in users.items()}
