@@ -1,16 +1,21 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import {
+  configureFonts,
+  DefaultTheme as PaperDefaultTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 
 import type { Theme } from './theme';
 import { fontFamilies } from './tokens';
 
+/** Importing `MD3DarkTheme` would bundle all of Paper, because its Babel plugin cannot map that name. */
 export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...PaperDefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.inter, letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
+      ...PaperDefaultTheme.colors,
       primary: colors.accentText,
       onPrimary: colors.background,
       background: colors.background,
@@ -18,12 +23,14 @@ export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
       surfaceVariant: colors.surfaceRaised,
       onSurface: colors.text,
       onSurfaceVariant: colors.textMuted,
+      surfaceDisabled: colors.border,
+      onSurfaceDisabled: colors.textMuted,
       outline: colors.inputBorder,
       error: colors.danger,
       inverseSurface: colors.text,
       inverseOnSurface: colors.background,
       backdrop: colors.photoPill,
-      elevation: { ...base.colors.elevation, level3: colors.surface },
+      elevation: { ...PaperDefaultTheme.colors.elevation, level3: colors.surface },
     },
   };
 }
