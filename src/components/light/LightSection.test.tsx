@@ -112,10 +112,10 @@ it('moves the sun and the lighting with a screen reader', async () => {
   await openSpot(createApi(), { shootingDirection: 330 });
   expect(screen.getByText('Side-lit')).toBeOnTheScreen();
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByLabelText('Time of day'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByLabelText('Time of day'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 
@@ -142,6 +142,8 @@ it('shows low light instead of a golden hour during polar day', async () => {
 });
 
 it('adds the moon and the darkness to a nightscape', async () => {
+  setClock('2027-06-21T06:00Z');
+
   await openSpot(createApi(), { type: 'nightscape', ...TOKYO });
 
   expect(screen.getByText('Waning gibbous')).toBeOnTheScreen();

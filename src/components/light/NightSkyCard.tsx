@@ -23,8 +23,13 @@ export const NightSkyCard = memo(function NightSkyCard({
   const from = containsInstant(dayRange, now) ? now - (now % HOUR_MS) : getMidpoint(dayRange);
   const sky = useMemo(() => computeNightSky(position, dayRange, from), [position, dayRange, from]);
 
-  const describeInterval = (interval: Interval | null) =>
-    interval && `${formatRange(interval)} · ${formatDuration(interval)}`;
+  function describeInterval(interval: Interval | null): string | null {
+    if (!interval) return null;
+    return interval.start === dayRange.start
+      ? t('light.moon.until', { time: formatLocalTime(interval.end) })
+      : `${formatRange(interval)} · ${formatDuration(interval)}`;
+  }
+
   const rows = [
     ['rise', sky.moonrise && formatLocalTime(sky.moonrise)],
     ['set', sky.moonset && formatLocalTime(sky.moonset)],

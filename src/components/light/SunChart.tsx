@@ -49,7 +49,8 @@ export function SunChart({ plan }: { plan: LightPlan }) {
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // Only this role, and not `role="slider"`, lets VoiceOver step the value.
+        accessibilityRole="adjustable"
         aria-label={t('light.chartLabel')}
         aria-valuemin={0}
         aria-valuemax={dayLengthMs / MINUTE_MS}

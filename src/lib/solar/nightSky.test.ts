@@ -31,3 +31,12 @@ it('starts the moonless darkness when a waxing crescent sets', () => {
 it('has no full darkness at midsummer in London', () => {
   expect(computeLondonNight('2027-06-21').darkness).toBeNull();
 });
+
+it('returns the rest of the night in progress after midnight', () => {
+  const dayRange = getLocalDayRange(Date.parse('2027-02-06'), 'Europe/London');
+
+  const { darkness } = computeNightSky(LONDON, dayRange, Date.parse('2027-02-06T01:00Z'));
+
+  expect(darkness?.start).toBe(dayRange.start);
+  expect(darkness?.end).toBeLessThan(Date.parse('2027-02-06T06:00Z'));
+});

@@ -68,7 +68,9 @@ function findMoonlessInterval(position: Coordinates, darkness: Interval): Interv
 /** The moon's rise and set within `dayRange`, and the first darkness that ends after `from`. */
 export function computeNightSky(position: Coordinates, dayRange: Interval, from: number) {
   const searchRange = { start: from, end: from + DAY_MS };
-  const darkness = findBandIntervals(position, DARKNESS_BAND, searchRange)[0] ?? null;
+  const [night] = findBandIntervals(position, DARKNESS_BAND, searchRange);
+  // The previous date's part of a night in progress would contradict this date's moon times.
+  const darkness = night ? { start: Math.max(night.start, dayRange.start), end: night.end } : null;
   const phaseInstant = darkness ? getMidpoint(darkness) : dayRange.end;
   const phaseAngle = MoonPhase(new Date(phaseInstant));
   return {

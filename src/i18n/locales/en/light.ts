@@ -20,7 +20,7 @@ export const light = {
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   morning: 'Morning',
   evening: 'Evening',
-  allDay: 'All day',
+  allDay: 'Golden hour all day',
   sunrise: 'Sunrise',
   sunset: 'Sunset',
   sunAt: 'Sun at {{time}}',
@@ -64,6 +64,7 @@ export const light = {
     set: 'Moonset',
     darkness: 'Full darkness',
     moonless: 'Dark, no moon',
+    until: 'Until {{time}}',
     none: 'None',
   },
   weather: {

@@ -23,7 +23,7 @@ export const light: Translated<typeof english> = {
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   morning: 'Mañana',
   evening: 'Tarde',
-  allDay: 'Todo el día',
+  allDay: 'Hora dorada todo el día',
   sunrise: 'Amanecer',
   sunset: 'Puesta',
   sunAt: 'Sol a las {{time}}',
@@ -67,6 +67,7 @@ export const light: Translated<typeof english> = {
     set: 'Puesta de la luna',
     darkness: 'Oscuridad total',
     moonless: 'Oscuro y sin luna',
+    until: 'Hasta las {{time}}',
     none: 'No hay',
   },
   weather: {

@@ -23,7 +23,7 @@ export const light: Translated<typeof english> = {
   hoursAndMinutes: '{{hours}}時間{{minutes}}分',
   morning: '朝',
   evening: '夕方',
-  allDay: '一日中',
+  allDay: '一日中ゴールデンアワー',
   sunrise: '日の出',
   sunset: '日の入り',
   sunAt: '{{time}}の太陽',
@@ -67,6 +67,7 @@ export const light: Translated<typeof english> = {
     set: '月の入り',
     darkness: '完全な暗夜',
     moonless: '月のない暗夜',
+    until: '{{time}}まで',
     none: 'なし',
   },
   weather: {

@@ -23,7 +23,7 @@ export const light: Translated<typeof english> = {
   hoursAndMinutes: '{{hours}} 小时 {{minutes}} 分钟',
   morning: '早晨',
   evening: '傍晚',
-  allDay: '全天',
+  allDay: '全天都是黄金时刻',
   sunrise: '日出',
   sunset: '日落',
   sunAt: '{{time}} 的太阳',
@@ -67,6 +67,7 @@ export const light: Translated<typeof english> = {
     set: '月落',
     darkness: '完全黑夜',
     moonless: '无月黑夜',
+    until: '至 {{time}}',
     none: '无',
   },
   weather: {
