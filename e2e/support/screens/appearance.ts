@@ -22,7 +22,13 @@ export async function setAppearance(page: Page, appearance: Appearance): Promise
 /** Returns a screenshot once the images have loaded and two consecutive frames are identical. */
 export async function captureStableFrame(page: Page): Promise<Buffer> {
   await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || !image.checkVisibility()),
+    [...document.images].every((image) => {
+      // The browser defers an image that is out of view.
+      const { top, right, bottom, left } = image.getBoundingClientRect();
+      return (
+        image.complete || bottom <= 0 || right <= 0 || top >= innerHeight || left >= innerWidth
+      );
+    }),
   );
   const captureFrame = () => page.screenshot({ type: 'jpeg', quality: 90, animations: 'disabled' });
   let frame = await captureFrame();

@@ -47,11 +47,11 @@ export function TranslationStatus({ translation, targetLanguage }: TranslationSt
     },
   }[status];
   return (
-    <View className="flex-row items-center gap-2 rounded-input border border-border bg-surface pr-4">
+    <View className="flex-row items-center gap-1 rounded-input border border-border bg-surface pr-3.5">
       <Touchable
         aria-busy={status === 'translating'}
         accessibilityHint={status === 'original' ? undefined : t('translation.chooseLanguage')}
-        className="min-h-14 flex-1 flex-row items-center gap-3 py-2 pl-4"
+        className="min-h-14 grow basis-52 flex-row items-center gap-2.5 py-2 pl-3.5"
         onPress={onPress}
       >
         <View className="w-5 items-center">
@@ -77,7 +77,9 @@ export function TranslationStatus({ translation, targetLanguage }: TranslationSt
           </View>
         </View>
       </Touchable>
-      <TextButton {...action} />
+      <View className="shrink">
+        <TextButton {...action} />
+      </View>
     </View>
   );
 }
