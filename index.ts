@@ -2,12 +2,12 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
-import { createQueryCache } from './src/api/queryCache';
+import { createQueryClient } from './src/api/queryDefaults';
 import { App } from './src/App';
 import { nativeServices } from './src/services/nativeServices';
 
 void preventAutoHideAsync();
 
-const queryCache = createQueryCache();
+const queryClient = createQueryClient();
 
-registerRootComponent(() => createElement(App, { services: nativeServices, queryCache }));
+registerRootComponent(() => createElement(App, { services: nativeServices, queryClient }));

@@ -21,7 +21,7 @@ import { ThemeProvider } from './theme/ThemeProvider';
 
 interface AppProps {
   services: Services;
-  queryCache: QueryClient;
+  queryClient: QueryClient;
   initialNavigationState?: InitialState;
 }
 
@@ -45,13 +45,13 @@ function AppContent({ initialNavigationState }: Pick<AppProps, 'initialNavigatio
   );
 }
 
-export function App({ services, queryCache, initialNavigationState }: AppProps) {
+export function App({ services, queryClient, initialNavigationState }: AppProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
-            <QueryClientProvider client={queryCache}>
+            <QueryClientProvider client={queryClient}>
               <AppContent initialNavigationState={initialNavigationState} />
             </QueryClientProvider>
           </ServicesContext>

@@ -3,7 +3,7 @@ import './preview.css';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
-import { createQueryCache } from '@/api/queryCache';
+import { createQueryClient } from '@/api/queryDefaults';
 import { App } from '@/App';
 import type { Services } from '@/services/services';
 
@@ -20,6 +20,6 @@ const services: Services = {
   media: browserMediaService,
   push: browserPushService,
 };
-const queryCache = createQueryCache();
+const queryClient = createQueryClient();
 
-registerRootComponent(() => createElement(App, { services, queryCache }));
+registerRootComponent(() => createElement(App, { services, queryClient }));

@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { httpClient } from '@/api/client';
-import { createQueryCache } from '@/api/queryCache';
+import { createQueryClient } from '@/api/queryDefaults';
 import { App } from '@/App';
 import { navigationRef } from '@/navigation/RootStack';
 import type { RootRoutes, TabRoutes } from '@/navigation/types';
@@ -31,22 +31,22 @@ export async function renderApp({
 }: RenderOptions) {
   httpClient.defaults.adapter = api.adapter;
   onlineManager.setOnline(true);
-  const queryCache = createQueryCache();
-  const { queries, mutations } = queryCache.getDefaultOptions();
+  const queryClient = createQueryClient();
+  const { queries, mutations } = queryClient.getDefaultOptions();
   // An infinite gcTime starts no timer that would outlive the test.
-  queryCache.setDefaultOptions({
+  queryClient.setDefaultOptions({
     queries: { ...queries, retry: false, gcTime: Infinity },
     mutations: { ...mutations, gcTime: Infinity },
   });
   render(
     <App
       services={services}
-      queryCache={queryCache}
+      queryClient={queryClient}
       initialNavigationState={{ routes: [route] }}
     />,
   );
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
-  return { user: userEvent.setup(), services, queryCache, unmount: screen.unmount };
+  return { user: userEvent.setup(), services, queryClient, unmount: screen.unmount };
 }
 
 export function setDeviceOnline(isOnline: boolean): void {

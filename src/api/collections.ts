@@ -1,7 +1,7 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
 import { callApi } from './client';
-import { cursorPaging } from './queryCache';
+import { cursorPaging } from './queryDefaults';
 import type { QueryOf, Schemas } from './types';
 
 type CollectionFilter = Omit<QueryOf<'/collections'>, 'cursor'>;
@@ -13,7 +13,7 @@ export const collectionKeys = {
   detail: (collectionId: string) => [...collectionKeys.all, 'detail', collectionId] as const,
 };
 
-export function collectionListQuery(filter: CollectionFilter) {
+export function createCollectionListQuery(filter: CollectionFilter) {
   return infiniteQueryOptions({
     queryKey: collectionKeys.list(filter),
     queryFn: ({ pageParam: cursor, signal }) =>
@@ -23,7 +23,7 @@ export function collectionListQuery(filter: CollectionFilter) {
 }
 
 /** The user's collections of `itemKind`, each with whether it contains `itemId`. */
-export function collectionChoicesQuery(itemKind: Schemas['ItemKind'], itemId: string) {
+export function createCollectionChoicesQuery(itemKind: Schemas['ItemKind'], itemId: string) {
   return infiniteQueryOptions({
     queryKey: collectionKeys.choices(itemId),
     queryFn: ({ pageParam: cursor, signal }) =>
@@ -32,7 +32,7 @@ export function collectionChoicesQuery(itemKind: Schemas['ItemKind'], itemId: st
   });
 }
 
-export function collectionDetailQuery(collectionId: string) {
+export function createCollectionDetailQuery(collectionId: string) {
   return queryOptions({
     queryKey: collectionKeys.detail(collectionId),
     queryFn: ({ signal }) =>

@@ -1,7 +1,7 @@
 import { infiniteQueryOptions } from '@tanstack/react-query';
 
 import { callApi } from './client';
-import { cursorPaging } from './queryCache';
+import { cursorPaging } from './queryDefaults';
 import type { Schemas } from './types';
 
 export type Comment = Schemas['CommentDetail'];
@@ -14,7 +14,7 @@ export const commentKeys = {
   replies: (parent: Comment) => [...commentKeys.target(parent), 'replies', parent.id] as const,
 };
 
-export function commentListQuery({ targetType, targetId }: CommentTarget) {
+export function createCommentListQuery({ targetType, targetId }: CommentTarget) {
   return infiniteQueryOptions({
     queryKey: commentKeys.list({ targetType, targetId }),
     queryFn: ({ pageParam: cursor, signal }) =>
@@ -23,7 +23,7 @@ export function commentListQuery({ targetType, targetId }: CommentTarget) {
   });
 }
 
-export function replyListQuery(parent: Comment) {
+export function createReplyListQuery(parent: Comment) {
   return infiniteQueryOptions({
     queryKey: commentKeys.replies(parent),
     queryFn: ({ pageParam: cursor, signal }) =>

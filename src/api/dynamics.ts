@@ -1,7 +1,7 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
 import { callApi } from './client';
-import { cursorPaging } from './queryCache';
+import { cursorPaging } from './queryDefaults';
 import type { Schemas } from './types';
 
 export type Dynamic = Schemas['DynamicDetail'];
@@ -13,7 +13,7 @@ export const dynamicKeys = {
   detail: (dynamicId: string) => [...dynamicKeys.all, 'detail', dynamicId] as const,
 };
 
-export function dynamicListQuery(category?: DynamicCategory) {
+export function createDynamicListQuery(category?: DynamicCategory) {
   return infiniteQueryOptions({
     queryKey: dynamicKeys.list(category),
     queryFn: ({ pageParam, signal }) =>
@@ -22,7 +22,7 @@ export function dynamicListQuery(category?: DynamicCategory) {
   });
 }
 
-export function dynamicDetailQuery(dynamicId: string) {
+export function createDynamicDetailQuery(dynamicId: string) {
   return queryOptions({
     queryKey: dynamicKeys.detail(dynamicId),
     queryFn: ({ signal }) =>

@@ -4,7 +4,7 @@ import type { Position } from '@/lib/geo/bounds';
 
 import { callApi } from './client';
 
-export function settlementSearchQuery(q: string) {
+export function createSettlementSearchQuery(q: string) {
   return queryOptions({
     queryKey: ['geo', 'search', q],
     queryFn: ({ signal }) => callApi('get', '/geo/search', { query: { q }, signal }),
@@ -12,7 +12,7 @@ export function settlementSearchQuery(q: string) {
   });
 }
 
-export function reverseGeocodeQuery({ lat, lng }: Position) {
+export function createReverseGeocodeQuery({ lat, lng }: Position) {
   return queryOptions({
     queryKey: ['geo', 'reverse', lat, lng],
     queryFn: ({ signal }) => callApi('get', '/geo/reverse', { query: { lat, lng }, signal }),

@@ -6,7 +6,7 @@ import type { QueryOf } from './types';
 
 export const MAX_MARKER_SPOT_IDS = 20;
 
-export function markersQuery(query: QueryOf<'/map/markers'>) {
+export function createMarkerListQuery(query: QueryOf<'/map/markers'>) {
   return queryOptions({
     queryKey: [...spotKeys.all, 'markers', query],
     queryFn: ({ signal }) => callApi('get', '/map/markers', { query, signal }),
@@ -14,7 +14,7 @@ export function markersQuery(query: QueryOf<'/map/markers'>) {
 }
 
 /** The server omits spots that are no longer visible. */
-export function markerSpotsQuery(spotIds: string[]) {
+export function createMarkerSpotsQuery(spotIds: string[]) {
   return queryOptions({
     queryKey: [...spotKeys.all, 'markerSpots', spotIds],
     queryFn: async ({ signal }) =>

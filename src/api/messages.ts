@@ -1,7 +1,7 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
 import { callApi } from './client';
-import { cursorPaging } from './queryCache';
+import { cursorPaging } from './queryDefaults';
 import type { Schemas } from './types';
 
 export const inboxKeys = {

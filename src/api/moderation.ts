@@ -1,14 +1,14 @@
 import { infiniteQueryOptions } from '@tanstack/react-query';
 
 import { callApi } from './client';
-import { cursorPaging } from './queryCache';
+import { cursorPaging } from './queryDefaults';
 import type { Schemas } from './types';
 
 export type ReportGroup = Schemas['ReportGroup'];
 export type ReportTarget = Pick<Schemas['ReportCreate'], 'targetType' | 'targetId'>;
 export type ReviewAction = 'hide' | 'dismiss';
 
-export function reportGroupListQuery() {
+export function createReportGroupListQuery() {
   return infiniteQueryOptions({
     queryKey: ['moderation', 'reports'],
     queryFn: ({ pageParam, signal }) =>

@@ -2,7 +2,7 @@ import { infiniteQueryOptions } from '@tanstack/react-query';
 
 import { callApi } from './client';
 import { alwaysStale, inboxKeys } from './messages';
-import { cursorPaging } from './queryCache';
+import { cursorPaging } from './queryDefaults';
 import type { Schemas } from './types';
 
 export function createNotificationListQuery(category: Schemas['NotificationCategory']) {

@@ -7,7 +7,7 @@ const MAX_OFFLINE_SPOT_COUNT = 500;
 const SYNC_INTERVAL_MS = 15 * 60_000;
 
 /** The spots to keep on the device, the most recently saved first. Every save invalidates it. */
-export function offlineSpotsQuery(userId: string) {
+export function createOfflineSpotsQuery(userId: string) {
   return queryOptions({
     queryKey: [...saveKeys.all, 'offline', userId],
     queryFn: async ({ signal }) => {

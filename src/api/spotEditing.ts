@@ -1,7 +1,7 @@
 import { infiniteQueryOptions } from '@tanstack/react-query';
 
 import { callApi } from './client';
-import { cursorPaging } from './queryCache';
+import { cursorPaging } from './queryDefaults';
 import { spotKeys } from './spots';
 import type { Schemas } from './types';
 
@@ -23,7 +23,7 @@ export function revertRevision(spotId: string, number: number) {
   });
 }
 
-export function revisionListQuery(spotId: string) {
+export function createRevisionListQuery(spotId: string) {
   return infiniteQueryOptions({
     queryKey: [...spotKeys.all, 'revisions', spotId],
     queryFn: ({ pageParam: cursor, signal }) =>

@@ -1,7 +1,7 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
 import { callApi } from './client';
-import { cursorPaging } from './queryCache';
+import { cursorPaging } from './queryDefaults';
 import type { QueryOf } from './types';
 
 export const spotKeys = {
@@ -9,7 +9,7 @@ export const spotKeys = {
   detail: (spotId: string) => ['spots', 'detail', spotId] as const,
 };
 
-export function spotListQuery(query: QueryOf<'/spots'>) {
+export function createSpotListQuery(query: QueryOf<'/spots'>) {
   return infiniteQueryOptions({
     queryKey: [...spotKeys.all, 'list', query],
     queryFn: ({ pageParam: cursor, signal }) =>
@@ -18,28 +18,28 @@ export function spotListQuery(query: QueryOf<'/spots'>) {
   });
 }
 
-export function spotCountQuery(query: QueryOf<'/spot-count'>) {
+export function createSpotCountQuery(query: QueryOf<'/spot-count'>) {
   return queryOptions({
     queryKey: [...spotKeys.all, 'count', query],
     queryFn: ({ signal }) => callApi('get', '/spot-count', { query, signal }),
   });
 }
 
-export function spotTypesQuery() {
+export function createSpotTypesQuery() {
   return queryOptions({
     queryKey: [...spotKeys.all, 'types'],
     queryFn: ({ signal }) => callApi('get', '/spot-types', { signal }),
   });
 }
 
-export function spotRegionsQuery(query: QueryOf<'/geo/regions'>) {
+export function createSpotRegionsQuery(query: QueryOf<'/geo/regions'>) {
   return queryOptions({
     queryKey: [...spotKeys.all, 'regions', query],
     queryFn: ({ signal }) => callApi('get', '/geo/regions', { query, signal }),
   });
 }
 
-export function spotDetailQuery(spotId: string) {
+export function createSpotDetailQuery(spotId: string) {
   return queryOptions({
     queryKey: spotKeys.detail(spotId),
     queryFn: ({ signal }) =>
@@ -47,7 +47,7 @@ export function spotDetailQuery(spotId: string) {
   });
 }
 
-export function relatedSpotsQuery(spotId: string) {
+export function createRelatedSpotsQuery(spotId: string) {
   return queryOptions({
     queryKey: [...spotKeys.all, 'related', spotId],
     queryFn: ({ signal }) =>
@@ -55,7 +55,7 @@ export function relatedSpotsQuery(spotId: string) {
   });
 }
 
-export function nearbySpotsQuery(query: QueryOf<'/spots-nearby'>) {
+export function createNearbySpotsQuery(query: QueryOf<'/spots-nearby'>) {
   return queryOptions({
     queryKey: [...spotKeys.all, 'nearby', query],
     queryFn: ({ signal }) => callApi('get', '/spots-nearby', { query, signal }),

@@ -14,7 +14,7 @@ export function translateSpot(spotId: string, language: string) {
   });
 }
 
-export function translationTargetsQuery(spotId: string, revision: number) {
+export function createTranslationTargetsQuery(spotId: string, revision: number) {
   return queryOptions({
     queryKey: [...spotKeys.all, 'translationTargets', spotId, revision],
     queryFn: ({ signal }) =>

@@ -1,7 +1,7 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
 import { callApi } from './client';
-import { cursorPaging } from './queryCache';
+import { cursorPaging } from './queryDefaults';
 
 export const userKeys = {
   all: ['users'] as const,
@@ -9,7 +9,7 @@ export const userKeys = {
   profile: (userId: string) => ['users', 'profile', userId] as const,
 };
 
-export function userProfileQuery(userId: string) {
+export function createUserProfileQuery(userId: string) {
   return queryOptions({
     queryKey: userKeys.profile(userId),
     queryFn: ({ signal }) =>

@@ -24,7 +24,7 @@ function getRemainingTtl({ state: { data, dataUpdatedAt } }: SnapshotQuery): num
 }
 
 // The keys hold the position, so that a moved spot never shows the weather of its old one.
-export function spotWeatherQuery({ id, lat, lng }: SpotPosition) {
+export function createSpotWeatherQuery({ id, lat, lng }: SpotPosition) {
   return queryOptions({
     queryKey: [...weatherKeys.all, 'current', id, lat, lng],
     queryFn: ({ signal }) =>
@@ -34,7 +34,7 @@ export function spotWeatherQuery({ id, lat, lng }: SpotPosition) {
   });
 }
 
-export function spotForecastQuery({ id, lat, lng }: SpotPosition) {
+export function createSpotForecastQuery({ id, lat, lng }: SpotPosition) {
   return queryOptions({
     queryKey: [...weatherKeys.all, 'forecast', id, lat, lng],
     queryFn: ({ signal }) =>

@@ -1,7 +1,7 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
 import { callApi } from './client';
-import { cursorPaging } from './queryCache';
+import { cursorPaging } from './queryDefaults';
 import type { QueryOf, Schemas } from './types';
 
 type WorkFilter = Omit<QueryOf<'/works'>, 'cursor'>;
@@ -12,7 +12,7 @@ export const workKeys = {
   detail: (workId: string) => [...workKeys.all, 'detail', workId] as const,
 };
 
-export function workListQuery(filter: WorkFilter) {
+export function createWorkListQuery(filter: WorkFilter) {
   return infiniteQueryOptions({
     queryKey: workKeys.list(filter),
     queryFn: ({ pageParam, signal }) =>
@@ -21,7 +21,7 @@ export function workListQuery(filter: WorkFilter) {
   });
 }
 
-export function workDetailQuery(workId: string) {
+export function createWorkDetailQuery(workId: string) {
   return queryOptions({
     queryKey: workKeys.detail(workId),
     queryFn: ({ signal }) =>

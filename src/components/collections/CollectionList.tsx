@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { collectionListQuery } from '@/api/collections';
+import { createCollectionListQuery } from '@/api/collections';
 
 import { CollectionCardList } from './CollectionCardList';
 
@@ -14,6 +14,6 @@ interface CollectionListProps {
 
 /** The newest collections, one owner's, or those whose title matches `q`. */
 export function CollectionList({ q, ownerId, ...listProps }: CollectionListProps) {
-  const query = useInfiniteQuery(collectionListQuery({ q, ownerId }));
+  const query = useInfiniteQuery(createCollectionListQuery({ q, ownerId }));
   return <CollectionCardList query={query} {...listProps} />;
 }

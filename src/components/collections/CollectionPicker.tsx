@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { collectionChoicesQuery } from '@/api/collections';
+import { createCollectionChoicesQuery } from '@/api/collections';
 import type { Schemas } from '@/api/types';
 import { InlineError } from '@/components/layout/InlineError';
 import { Icon } from '@/components/ui/Icon';
@@ -59,7 +59,7 @@ export function CollectionPicker({ itemKind, item, onClose }: CollectionPickerPr
   const navigation = useNavigation();
   const createPreview = useItemPreview();
   const save = useSave(itemKind, item);
-  const query = useInfiniteQuery(collectionChoicesQuery(itemKind, item.id));
+  const query = useInfiniteQuery(createCollectionChoicesQuery(itemKind, item.id));
   const choices = query.data?.pages.flatMap((page) => page.items) ?? [];
 
   function openForm(): void {

@@ -4,7 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { commentListQuery, type Comment, type CommentTarget } from '@/api/comments';
+import { createCommentListQuery, type Comment, type CommentTarget } from '@/api/comments';
 import { InlineError } from '@/components/layout/InlineError';
 import { Icon } from '@/components/ui/Icon';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -28,7 +28,7 @@ export function CommentSection({ targetType, target }: CommentSectionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const commentTarget = { targetType, targetId: target.id };
-  const query = useInfiniteQuery(commentListQuery(commentTarget));
+  const query = useInfiniteQuery(createCommentListQuery(commentTarget));
   const { expandedIds, setExpanded } = useExpandedThreads();
   const firstPage = query.data?.pages[0];
   const total = firstPage?.commentCount ?? target.commentCount;

@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { replyListQuery, type Comment } from '@/api/comments';
+import { createReplyListQuery, type Comment } from '@/api/comments';
 import { InlineError } from '@/components/layout/InlineError';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { TextButton } from '@/components/ui/TextButton';
@@ -18,7 +18,7 @@ interface CommentThreadProps {
 
 function ReplyList({ comment, onReply }: Pick<CommentThreadProps, 'comment' | 'onReply'>) {
   const { t } = useTranslation();
-  const query = useInfiniteQuery(replyListQuery(comment));
+  const query = useInfiniteQuery(createReplyListQuery(comment));
   const replies = query.data?.pages.flatMap((page) => page.items) ?? [];
   const isLoading = query.isPending || query.isFetchingNextPage;
   return (

@@ -5,15 +5,16 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { reverseGeocodeQuery } from '@/api/geo';
+import { createReverseGeocodeQuery } from '@/api/geo';
+import { CalendarSheet } from '@/components/forms/CalendarSheet';
 import { PinField } from '@/components/map/PinField';
 import { SelectField } from '@/components/ui/SelectField';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import type { DynamicFormControl } from '@/hooks/community/dynamicFormSchema';
-import { getCurrentDate } from '@/lib/community/calendar';
+import { formatIsoDate } from '@/lib/calendar';
+import { getCurrentDate } from '@/lib/community/wallClock';
 import { formatZoneName, resolveTimeZone } from '@/lib/solar/localTime';
 
-import { DateSheet } from './DateSheet';
 import { TimeSheet } from './TimeSheet';
 
 /** An event's pin, and its date and time on the clock at that pin. */
@@ -27,9 +28,16 @@ export function EventFields({ control }: { control: DynamicFormControl }) {
   const { field: date, fieldState: dateState } = useController({ control, name: 'date' });
   const { field: time, fieldState: timeState } = useController({ control, name: 'time' });
   const pins = pin.value ? [pin.value] : [];
-  const [geocoding] = useQueries({ queries: pins.map(reverseGeocodeQuery) });
+  const [geocoding] = useQueries({ queries: pins.map(createReverseGeocodeQuery) });
   const timeZone =
     pin.value && geocoding?.data ? resolveTimeZone({ ...geocoding.data, ...pin.value }) : undefined;
+  const today = Date.parse(getCurrentDate(timeZone));
+
+  function selectDate(selectedDate: number): void {
+    closeSheet();
+    date.onChange(formatIsoDate(selectedDate));
+  }
+
   return (
     <>
       <PinField
@@ -60,10 +68,12 @@ export function EventFields({ control }: { control: DynamicFormControl }) {
         onPress={() => setOpenSheet('time')}
       />
       {openSheet === 'date' && (
-        <DateSheet
-          value={date.value}
-          currentDate={getCurrentDate(timeZone)}
-          onSelect={date.onChange}
+        <CalendarSheet
+          title={t('community.form.date')}
+          selectedDate={date.value ? Date.parse(date.value) : null}
+          today={today}
+          minDate={today}
+          onSelect={selectDate}
           onClose={closeSheet}
         />
       )}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isRemovedError } from '@/api/ApiError';
-import { dynamicDetailQuery } from '@/api/dynamics';
+import { createDynamicDetailQuery } from '@/api/dynamics';
 import { InlineError } from '@/components/layout/InlineError';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -22,7 +22,7 @@ import { EventSummary } from './EventSummary';
 export function EventPreviewCard({ dynamicId }: { dynamicId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: dynamic, error, refetch } = useQuery(dynamicDetailQuery(dynamicId));
+  const { data: dynamic, error, refetch } = useQuery(createDynamicDetailQuery(dynamicId));
   if (isRemovedError(error)) {
     return <Notice icon={EyeOff} iconColor="textMuted" text={t('community.event.removed')} />;
   }

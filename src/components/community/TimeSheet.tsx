@@ -4,9 +4,8 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldFrame } from '@/components/ui/FieldFrame';
+import { PickerCell } from '@/components/ui/PickerCell';
 import { Sheet } from '@/components/ui/Sheet';
-
-import { PickerCell } from './PickerCell';
 
 const COLUMN_COUNT = 6;
 const DEFAULT_TIME = '18:00';

@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { spotRegionsQuery } from '@/api/spots';
+import { createSpotRegionsQuery } from '@/api/spots';
 import { InlineError } from '@/components/layout/InlineError';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SelectField } from '@/components/ui/SelectField';
@@ -16,7 +16,9 @@ export function RegionFields() {
   const { t, i18n } = useTranslation();
   const { formatCountry } = useFormatters();
   const { types, countryCode, region } = useFilterStore();
-  const query = useQuery(spotRegionsQuery({ type: types, countryCode: countryCode ?? undefined }));
+  const query = useQuery(
+    createSpotRegionsQuery({ type: types, countryCode: countryCode ?? undefined }),
+  );
   const [openField, setOpenField] = useState<'country' | 'region' | null>(null);
   const { countries = [], regions = [] } = query.data ?? {};
 

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { spotRegionsQuery } from '@/api/spots';
+import { createSpotRegionsQuery } from '@/api/spots';
 import type { Schemas } from '@/api/types';
 import { SpotTypeDisc } from '@/components/spots/SpotTypeDisc';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -25,7 +25,7 @@ export function SpotTypeHeader({ type, countryCode, onSelectCountry }: SpotTypeH
   const { t } = useTranslation();
   const { formatCountry, formatNumber } = useFormatters();
   const showOnMap = useShowOnMap();
-  const countries = useQuery(spotRegionsQuery({ type: [type] })).data?.countries ?? [];
+  const countries = useQuery(createSpotRegionsQuery({ type: [type] })).data?.countries ?? [];
   const countLabel = useSpotCountLabel({ type: [type], countryCode });
 
   function showTypeOnMap(): void {

@@ -5,7 +5,7 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { spotListQuery } from '@/api/spots';
+import { createSpotListQuery } from '@/api/spots';
 import { SpotList } from '@/components/spots/SpotList';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -39,7 +39,9 @@ export function SpotsSegment() {
   const { t } = useTranslation();
   const filterQuery = convertFilterToQuery(useFilterStore());
   const order = useSortStore((state) => state.order);
-  const query = useInfiniteQuery(spotListQuery({ ...filterQuery, ...convertOrderToQuery(order) }));
+  const query = useInfiniteQuery(
+    createSpotListQuery({ ...filterQuery, ...convertOrderToQuery(order) }),
+  );
   const countLabel = useSpotCountLabel(filterQuery);
   const filterDescription = useFilterDescription();
   const isEmpty = query.data?.pages[0]?.items.length === 0;

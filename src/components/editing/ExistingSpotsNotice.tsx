@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { nearbySpotsQuery } from '@/api/spots';
+import { createNearbySpotsQuery } from '@/api/spots';
 import { SpotRow } from '@/components/spots/SpotRow';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +13,7 @@ const MAX_SPOT_COUNT = 3;
 /** Mentions the spots that already stand at the pin, before another is published. */
 export function ExistingSpotsNotice({ position }: { position: Position }) {
   const { t } = useTranslation();
-  const { data } = useQuery(nearbySpotsQuery({ ...position, radiusM: DUPLICATE_RADIUS_M }));
+  const { data } = useQuery(createNearbySpotsQuery({ ...position, radiusM: DUPLICATE_RADIUS_M }));
   if (!data?.items.length) return null;
   return (
     <Card className="gap-1 px-4 py-3">

@@ -2,11 +2,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CalendarSheet } from '@/components/forms/CalendarSheet';
+import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import type { LightPlan } from '@/hooks/light/useLightPlan';
-
-import { CalendarSheet } from './CalendarSheet';
 
 export function DateChip({ plan }: { plan: LightPlan }) {
   const { t } = useTranslation();
@@ -29,11 +29,19 @@ export function DateChip({ plan }: { plan: LightPlan }) {
       />
       {isOpen && (
         <CalendarSheet
+          title={t('light.calendar.title')}
           selectedDate={plan.date}
           today={plan.today}
           onSelect={selectDate}
           onClose={() => setIsOpen(false)}
-        />
+        >
+          <Button
+            label={t('light.today')}
+            variant="secondary"
+            className="mx-4 mt-2"
+            onPress={() => selectDate(plan.today)}
+          />
+        </CalendarSheet>
       )}
     </>
   );

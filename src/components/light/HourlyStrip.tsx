@@ -9,10 +9,11 @@ import { Icon } from '@/components/ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useLightFormatters } from '@/hooks/light/useLightFormatters';
 import { useWeatherFormatters } from '@/hooks/light/useWeatherFormatters';
+import type { Position } from '@/lib/geo/bounds';
 import { findBandIntervals, GOLDEN_BAND } from '@/lib/solar/elevationBands';
 import { getMidpoint, HOUR_MS } from '@/lib/solar/interval';
 import { getLocalDate } from '@/lib/solar/localTime';
-import { getSunPosition, type Coordinates } from '@/lib/solar/sunPosition';
+import { getSunPosition } from '@/lib/solar/sunPosition';
 
 import { ConditionIcon } from './ConditionIcon';
 
@@ -21,7 +22,7 @@ const COMPACT_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCA
 
 interface HourlyStripProps {
   hours: Schemas['ForecastHour'][];
-  position: Coordinates;
+  position: Position;
   timeZone: string;
 }
 

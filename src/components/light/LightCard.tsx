@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { spotWeatherQuery } from '@/api/weather';
+import { createSpotWeatherQuery } from '@/api/weather';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -26,7 +26,7 @@ interface LightCardProps {
 
 export function LightCard({ spot, plan, isForecastLocked }: LightCardProps) {
   const { t } = useTranslation();
-  const weatherQuery = useQuery(spotWeatherQuery(spot));
+  const weatherQuery = useQuery(createSpotWeatherQuery(spot));
   // Separate props keep the memoised parts from rendering while the user scrubs.
   const { position, timeZone, now, date, isToday, dayLight } = plan;
   return (

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { invalidateContent } from '@/api/contentCache';
 import { createReport, type ReportTarget } from '@/api/moderation';
 import type { Schemas } from '@/api/types';
+import { FormError } from '@/components/forms/FormError';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -59,11 +60,7 @@ export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose
         />
       ))}
       <View className="gap-2 px-4 pt-3">
-        {report.error && (
-          <Text role="alert" variant="secondary" color="danger">
-            {describeError(report.error)}
-          </Text>
-        )}
+        <FormError message={report.error ? describeError(report.error) : undefined} />
         <Button
           label={t('community.report.send')}
           disabled={!selectedReason}

@@ -35,7 +35,7 @@ async function syncSpots(spots: Schemas['SpotDetail'][]) {
   api.on('get', '/spots/{spot_id}/weather', () => createWeather());
   const app = await renderApp({ api, tab: 'Profile' });
   await waitForStoredText('partly_cloudy');
-  const syncAgain = () => act(() => app.queryCache.invalidateQueries({ queryKey: saveKeys.all }));
+  const syncAgain = () => act(() => app.queryClient.invalidateQueries({ queryKey: saveKeys.all }));
   return { ...app, collection, getSpot, syncAgain };
 }
 

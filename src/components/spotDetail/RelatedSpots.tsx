@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { relatedSpotsQuery } from '@/api/spots';
+import { createRelatedSpotsQuery } from '@/api/spots';
 import type { Schemas } from '@/api/types';
 import { InlineError } from '@/components/layout/InlineError';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
@@ -17,7 +17,7 @@ export function RelatedSpots({ spot }: { spot: Schemas['SpotDetail'] }) {
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
   const isOnline = useIsOnline();
-  const query = useQuery(relatedSpotsQuery(spot.id));
+  const query = useQuery(createRelatedSpotsQuery(spot.id));
 
   function showNearbyOnMap(): void {
     resetFilter();

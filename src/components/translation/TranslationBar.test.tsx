@@ -119,12 +119,12 @@ it('opens a translation that was read once without a request', async () => {
 });
 
 it('translates again when the spot is edited while its translation is shown', async () => {
-  const { server, queryCache } = await openSpot();
+  const { server, queryClient } = await openSpot();
   await pressButton(/Translate to English/);
   await screen.findByText('en: 朝が良い');
 
   server.spot = { ...japaneseSpot, tips: '夜が良い', revision: 1 };
-  await act(() => queryCache.invalidateQueries({ queryKey: spotKeys.detail(japaneseSpot.id) }));
+  await act(() => queryClient.invalidateQueries({ queryKey: spotKeys.detail(japaneseSpot.id) }));
 
   expect(await screen.findByText('en: 夜が良い')).toBeOnTheScreen();
 });

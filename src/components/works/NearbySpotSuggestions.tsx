@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { nearbySpotsQuery } from '@/api/spots';
+import { createNearbySpotsQuery } from '@/api/spots';
 import type { Schemas } from '@/api/types';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
@@ -21,7 +21,7 @@ interface NearbySpotSuggestionsProps {
 export function NearbySpotSuggestions({ position, onSelect }: NearbySpotSuggestionsProps) {
   const { t } = useTranslation();
   const { formatMeters } = useFormatters();
-  const spots = useQuery(nearbySpotsQuery(position)).data?.items;
+  const spots = useQuery(createNearbySpotsQuery(position)).data?.items;
   if (!spots?.length) return null;
   return (
     <View className="pt-1">

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { workListQuery } from '@/api/works';
+import { createWorkListQuery } from '@/api/works';
 import { InlineError } from '@/components/layout/InlineError';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -22,7 +22,7 @@ export function SpotWorksSection({ spot }: { spot: Schemas['SpotSummary'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openWorkForm = useOpenWorkForm(spot.id);
-  const query = useInfiniteQuery(workListQuery({ spotId: spot.id }));
+  const query = useInfiniteQuery(createWorkListQuery({ spotId: spot.id }));
   const works = query.data?.pages[0]?.items;
   const seeAllAction = {
     label: t('common.seeAll'),

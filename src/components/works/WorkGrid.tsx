@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { workListQuery } from '@/api/works';
+import { createWorkListQuery } from '@/api/works';
 import { PagedList } from '@/components/layout/PagedList';
 import { GUTTER } from '@/theme/tokens';
 
@@ -25,7 +25,7 @@ interface WorkGridProps {
 /** A paged masonry grid of works. One author's works form three columns of thumbnails instead. */
 export function WorkGrid({ q, types, spotId, authorId, ...listProps }: WorkGridProps) {
   const query = useInfiniteQuery({
-    ...workListQuery({ q, type: types, spotId, authorId }),
+    ...createWorkListQuery({ q, type: types, spotId, authorId }),
     placeholderData: keepPreviousData,
   });
   if (!authorId) return <WorkMasonry query={query} {...listProps} />;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { setUserBlocked } from '@/api/users';
 import type { MenuAction } from '@/components/ui/ActionSheet';
-import { showErrorToast } from '@/hooks/common/showErrorToast';
+import { showFailureToast } from '@/hooks/common/showFailureToast';
 import { requestConfirmation, showToast } from '@/stores/feedbackStore';
 
 import { requireAccount } from './requireAccount';
@@ -19,16 +19,16 @@ interface BlockChange {
 
 export function useBlockMutation() {
   const { t } = useTranslation();
-  const queryCache = useQueryClient();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({ user, isBlocked }: BlockChange) => setUserBlocked(user.id, isBlocked),
     onSuccess: async (_, { user, isBlocked }) => {
       const messageKey = isBlocked ? 'accounts.block.blocked' : 'accounts.block.unblocked';
       showToast(t(messageKey, { name: user.displayName }));
       // A block changes every list, marker and cover.
-      await queryCache.invalidateQueries();
+      await queryClient.invalidateQueries();
     },
-    onError: showErrorToast,
+    onError: showFailureToast,
   });
 }
 

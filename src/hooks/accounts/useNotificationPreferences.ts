@@ -1,7 +1,7 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
 
 import type { Account } from '@/api/accounts';
-import { showErrorToast } from '@/hooks/common/showErrorToast';
+import { showFailureToast } from '@/hooks/common/showFailureToast';
 
 import { useSaveAccount } from './useSaveAccount';
 
@@ -17,7 +17,7 @@ export function useNotificationPreferences(account: Account) {
     // Rapid changes reach the server in order.
     scope: { id: MUTATION_ID },
     mutationFn: (notifyPrefs: Partial<Preferences>) => saveAccount({ notifyPrefs }),
-    onError: showErrorToast,
+    onError: showFailureToast,
   });
   const pendingChanges = useMutationState({
     filters: { mutationKey: [MUTATION_ID], status: 'pending' },

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { accountKeys, fetchAccount } from '@/api/accounts';
-import { showErrorToast } from '@/hooks/common/showErrorToast';
+import { showFailureToast } from '@/hooks/common/showFailureToast';
 import { createTaskQueue } from '@/lib/media/taskQueue';
 import { useServices } from '@/services/services';
 import { replaceAccount, useAccountStore } from '@/stores/accountStore';
@@ -28,7 +28,7 @@ export function useRestoredAccount(): boolean {
     });
     return useAccountStore.subscribe(({ token, account }) => {
       const session = token && account ? { token, account } : null;
-      enqueueWrite(() => writeStoredSession(keyStore, session)).catch(showErrorToast);
+      enqueueWrite(() => writeStoredSession(keyStore, session)).catch(showFailureToast);
     });
   }, [keyStore]);
 

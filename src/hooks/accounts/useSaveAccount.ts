@@ -6,13 +6,13 @@ import { replaceAccount } from '@/stores/accountStore';
 
 /** Returns a function that saves changes to the account and stores the result. */
 export function useSaveAccount(): (changes: Schemas['AccountUpdate']) => Promise<void> {
-  const queryCache = useQueryClient();
+  const queryClient = useQueryClient();
   return async (changes) => {
     const account = await updateAccount(changes);
     // A refresh that began before the update would bring the old values back.
-    await queryCache.cancelQueries({ queryKey: accountKeys.current });
+    await queryClient.cancelQueries({ queryKey: accountKeys.current });
     replaceAccount(account);
     // The name and the avatar appear in almost every list.
-    if (changes.displayName !== undefined) void queryCache.invalidateQueries();
+    if (changes.displayName !== undefined) void queryClient.invalidateQueries();
   };
 }

@@ -9,17 +9,17 @@ import { notifySignInListeners } from '@/stores/signInStore';
 /** Starts the session, and resumes or cancels the waiting actions when the screen closes. */
 export function useSignInCompletion() {
   const navigation = useNavigation();
-  const queryCache = useQueryClient();
+  const queryClient = useQueryClient();
   const hasUserChangedRef = useRef(false);
 
   useEffect(
     () => () => {
       const { account, expiredAccount } = useAccountStore.getState();
       // The cache outlives an expiry only for as long as this screen covers it.
-      if (expiredAccount) void queryCache.resetQueries();
+      if (expiredAccount) void queryClient.resetQueries();
       notifySignInListeners(account !== null && !hasUserChangedRef.current);
     },
-    [queryCache],
+    [queryClient],
   );
 
   async function startSession({ token, user }: Schemas['SignInResult']): Promise<void> {
@@ -33,10 +33,10 @@ export function useSignInCompletion() {
         const keptRoutes = routes.filter(({ name }) => name === 'Tabs' || name === 'SignIn');
         return CommonActions.reset({ ...state, routes: keptRoutes, index: keptRoutes.length - 1 });
       });
-      await queryCache.resetQueries();
+      await queryClient.resetQueries();
     } else {
       // A reset would unmount the content whose action is waiting.
-      await queryCache.invalidateQueries();
+      await queryClient.invalidateQueries();
     }
   }
 

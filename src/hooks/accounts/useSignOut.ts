@@ -12,7 +12,7 @@ import { clearRecentSearches } from '@/stores/recentSearchStore';
 
 export function useSignOut() {
   const navigation = useNavigation();
-  const queryCache = useQueryClient();
+  const queryClient = useQueryClient();
   const { media } = useServices();
 
   /** Removes the session and the user's private data from this device. */
@@ -26,7 +26,7 @@ export function useSignOut() {
     }));
     clearOutbox(account.id);
     clearRecentSearches();
-    void queryCache.resetQueries();
+    void queryClient.resetQueries();
     void deleteUnreferencedDraftFiles(media, 0);
     // The cache holds the images of private messages.
     void Image.clearDiskCache();

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
-import { userProfileQuery } from '@/api/users';
+import { createUserProfileQuery } from '@/api/users';
 
 /** Refetches whenever its screen regains focus, since publishing changes the counts. */
 export function useUserProfile(userId: string) {
-  return useQuery({ ...userProfileQuery(userId), staleTime: 0, enabled: useIsFocused() });
+  return useQuery({ ...createUserProfileQuery(userId), staleTime: 0, enabled: useIsFocused() });
 }

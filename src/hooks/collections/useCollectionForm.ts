@@ -4,9 +4,9 @@ import { z } from 'zod';
 
 import { hasErrorCode } from '@/api/ApiError';
 import {
-  collectionDetailQuery,
   collectionKeys,
   createCollection,
+  createCollectionDetailQuery,
   deleteCollection,
   updateCollection,
 } from '@/api/collections';
@@ -81,7 +81,7 @@ export function useCollectionForm({ collection, initialItem, onSaved }: Collecti
       return publishCollection(draft.draftId, { title, description, itemKind, itemIds });
     }
     const current = await queryClient.fetchQuery({
-      ...collectionDetailQuery(collection.id),
+      ...createCollectionDetailQuery(collection.id),
       staleTime: 0,
     });
     return updateCollection(collection.id, {

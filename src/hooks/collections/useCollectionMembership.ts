@@ -3,7 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { collectionKeys, setCollectionItem } from '@/api/collections';
 import { saveKeys } from '@/api/reactions';
 import type { Schemas } from '@/api/types';
-import { showErrorToast } from '@/hooks/common/showErrorToast';
+import { showFailureToast } from '@/hooks/common/showFailureToast';
 
 /** Whether `choice` contains the item. A change shows at once, and reverts if it fails. */
 export function useCollectionMembership(choice: Schemas['CollectionChoice'], itemId: string) {
@@ -17,7 +17,7 @@ export function useCollectionMembership(choice: Schemas['CollectionChoice'], ite
       // Awaited, so that the mutation stays pending until `choice` holds the new value.
       return queryClient.invalidateQueries({ queryKey: collectionKeys.all });
     },
-    onError: showErrorToast,
+    onError: showFailureToast,
   });
   const isIncluded = mutation.isPending ? mutation.variables : choice.containsItem;
   return {

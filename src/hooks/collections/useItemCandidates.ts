@@ -1,9 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { savedListQuery } from '@/api/reactions';
-import { spotListQuery } from '@/api/spots';
+import { createSpotListQuery } from '@/api/spots';
 import type { Schemas } from '@/api/types';
-import { workListQuery } from '@/api/works';
+import { createWorkListQuery } from '@/api/works';
 import { useAccount } from '@/hooks/accounts/useAccount';
 
 export type ItemSource = 'all' | 'saved' | 'mine';
@@ -15,8 +15,8 @@ export function useItemCandidates(itemKind: Schemas['ItemKind'], source: ItemSou
   const listName = source === 'saved' ? source : itemKind;
   const queries = {
     saved: useInfiniteQuery({ ...savedListQuery(itemKind), enabled: listName === 'saved' }),
-    spot: useInfiniteQuery({ ...spotListQuery(filter), enabled: listName === 'spot' }),
-    work: useInfiniteQuery({ ...workListQuery(filter), enabled: listName === 'work' }),
+    spot: useInfiniteQuery({ ...createSpotListQuery(filter), enabled: listName === 'spot' }),
+    work: useInfiniteQuery({ ...createWorkListQuery(filter), enabled: listName === 'work' }),
   };
   return queries[listName];
 }

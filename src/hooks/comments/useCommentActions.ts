@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteComment, type Comment } from '@/api/comments';
 import type { MenuAction } from '@/components/ui/ActionSheet';
 import { useAccount } from '@/hooks/accounts/useAccount';
-import { showErrorToast } from '@/hooks/common/showErrorToast';
+import { showFailureToast } from '@/hooks/common/showFailureToast';
 import { useReportActions } from '@/hooks/moderation/useReportActions';
 import { requestConfirmation } from '@/stores/feedbackStore';
 
@@ -23,7 +23,7 @@ export function useCommentActions(comment: Comment): MenuAction[] {
   });
   const deletion = useMutation({
     mutationFn: ({ id }: Comment) => deleteComment(id),
-    onError: showErrorToast,
+    onError: showFailureToast,
     onSettled: () => invalidateComments(queryClient, comment),
   });
 

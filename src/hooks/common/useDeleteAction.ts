@@ -8,7 +8,7 @@ import { invalidateContent } from '@/api/contentCache';
 import type { MenuAction } from '@/components/ui/ActionSheet';
 import { requestConfirmation, showToast } from '@/stores/feedbackStore';
 
-import { showErrorToast } from './showErrorToast';
+import { showFailureToast } from './showFailureToast';
 
 interface DeleteActionOptions {
   /** Defaults to "Delete". */
@@ -39,7 +39,7 @@ export function useDeleteAction({
       invalidateContent(queryClient);
       showToast(successMessage);
     },
-    onError: showErrorToast,
+    onError: showFailureToast,
   });
 
   return {

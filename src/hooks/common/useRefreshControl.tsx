@@ -3,7 +3,7 @@ import { RefreshControl } from 'react-native';
 
 import { useTheme } from '@/theme/theme';
 
-import { showErrorToast } from './showErrorToast';
+import { showFailureToast } from './showFailureToast';
 
 /** Pull to refresh. The spinner shows for a pull only, not for a background refetch. */
 export function useRefreshControl(refetch: () => Promise<{ error: unknown }>) {
@@ -14,7 +14,7 @@ export function useRefreshControl(refetch: () => Promise<{ error: unknown }>) {
     setIsRefreshing(true);
     const { error } = await refetch();
     setIsRefreshing(false);
-    if (error) showErrorToast(error);
+    if (error) showFailureToast(error);
   }
 
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/ApiError';
 import { createDynamic, deleteDynamic, dynamicKeys, type DynamicCategory } from '@/api/dynamics';
-import { reverseGeocodeQuery } from '@/api/geo';
+import { createReverseGeocodeQuery } from '@/api/geo';
 import type { Schemas } from '@/api/types';
 import { showSubmitError } from '@/hooks/forms/showSubmitError';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
@@ -12,7 +12,7 @@ import { useDraftSubmit } from '@/hooks/forms/useDraftSubmit';
 import { usePublishWithMedia } from '@/hooks/media/usePublishWithMedia';
 import { describeError } from '@/i18n/errorMessages';
 import { hasChangedValues } from '@/lib/changedValues';
-import { isPastWallClock } from '@/lib/community/calendar';
+import { isPastWallClock } from '@/lib/community/wallClock';
 import { convertToCreateBody } from '@/lib/community/events';
 import { resolveTimeZone } from '@/lib/solar/localTime';
 import { showToast } from '@/stores/feedbackStore';
@@ -43,7 +43,7 @@ export function useDynamicForm(initialCategory: DynamicCategory = 'news') {
   async function buildEventFields({ category, pin, date, time }: DynamicFormValues) {
     if (category !== 'event' || !pin) return {};
     const eventStart = `${date}T${time}`;
-    const { timeZone } = await queryClient.fetchQuery(reverseGeocodeQuery(pin));
+    const { timeZone } = await queryClient.fetchQuery(createReverseGeocodeQuery(pin));
     if (isPastWallClock(eventStart, resolveTimeZone({ timeZone, ...pin }))) {
       const code = 'start_in_past';
       const message = `eventStart ${eventStart} has passed in ${timeZone}`;

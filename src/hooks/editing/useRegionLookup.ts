@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { reverseGeocodeQuery } from '@/api/geo';
+import { createReverseGeocodeQuery } from '@/api/geo';
 import type { Position } from '@/lib/geo/bounds';
 
 import type { SpotForm } from './useSpotForm';
@@ -9,7 +9,7 @@ import type { SpotForm } from './useSpotForm';
 export function useRegionLookup(form: SpotForm) {
   const queryClient = useQueryClient();
   const lookup = useMutation({
-    mutationFn: (position: Position) => queryClient.fetchQuery(reverseGeocodeQuery(position)),
+    mutationFn: (position: Position) => queryClient.fetchQuery(createReverseGeocodeQuery(position)),
   });
 
   function movePin(position: Position): void {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { invalidateContent } from '@/api/contentCache';
 import { revertRevision } from '@/api/spotEditing';
-import { showErrorToast } from '@/hooks/common/showErrorToast';
+import { showFailureToast } from '@/hooks/common/showFailureToast';
 import { requestConfirmation } from '@/stores/feedbackStore';
 
 /** Returns a function that reverts a revision of the spot, after confirmation. */
@@ -13,7 +13,7 @@ export function useRevertRevision(spotId: string): (number: number) => void {
   const { mutate } = useMutation({
     mutationFn: (number: number) => revertRevision(spotId, number),
     onSuccess: () => invalidateContent(queryClient),
-    onError: showErrorToast,
+    onError: showFailureToast,
   });
   return (number) =>
     requestConfirmation({

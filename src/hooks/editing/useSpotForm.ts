@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode, isRemovedError } from '@/api/ApiError';
 import { createSpot, editSpot } from '@/api/spotEditing';
-import { spotDetailQuery, spotKeys } from '@/api/spots';
+import { createSpotDetailQuery, spotKeys } from '@/api/spots';
 import type { Schemas } from '@/api/types';
-import { showErrorToast } from '@/hooks/common/showErrorToast';
+import { showFailureToast } from '@/hooks/common/showFailureToast';
 import { showSubmitError } from '@/hooks/forms/showSubmitError';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
 import { useDraftSubmit } from '@/hooks/forms/useDraftSubmit';
@@ -52,7 +52,7 @@ export function useSpotForm(spot: Schemas['SpotDetail'] | null) {
   /** Moves the edit onto the newest revision and keeps the user's changes, so that it can be resent. */
   async function rebaseEdit(baseSpot: Schemas['SpotDetail'], conflicts: string[]): Promise<void> {
     const newestSpot = await queryClient.fetchQuery({
-      ...spotDetailQuery(baseSpot.id),
+      ...createSpotDetailQuery(baseSpot.id),
       staleTime: 0,
     });
     const userChanges = selectChangedValues(
@@ -84,7 +84,7 @@ export function useSpotForm(spot: Schemas['SpotDetail'] | null) {
     async onError(error, { baseSpot }) {
       showSubmitError(form, error);
       if (baseSpot && hasErrorCode(error, 'edit_conflict')) {
-        await rebaseEdit(baseSpot, Object.keys(error.fields)).catch(showErrorToast);
+        await rebaseEdit(baseSpot, Object.keys(error.fields)).catch(showFailureToast);
       }
     },
   });

@@ -1,7 +1,7 @@
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 
 import { ApiError } from '@/api/ApiError';
-import { showErrorToast } from '@/hooks/common/showErrorToast';
+import { showFailureToast } from '@/hooks/common/showFailureToast';
 import { translateErrorCode } from '@/i18n/errorMessages';
 
 /** Shows a refusal beside each form field that it names, and as a toast. */
@@ -17,5 +17,5 @@ export function showSubmitError<Values extends FieldValues, Output>(
       });
     }
   }
-  showErrorToast(error);
+  showFailureToast(error);
 }

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { hasStatus } from '@/api/ApiError';
 import type { Schemas } from '@/api/types';
-import { spotForecastQuery } from '@/api/weather';
+import { createSpotForecastQuery } from '@/api/weather';
 import { useAccount } from '@/hooks/accounts/useAccount';
 import { HOUR_MS } from '@/lib/solar/interval';
 import { deriveSuggestions } from '@/lib/weather/suggestions';
@@ -12,7 +12,7 @@ import { useCurrentMinute } from './useCurrentMinute';
 
 export function useIsForecastLocked(spot: Schemas['SpotSummary']): boolean {
   const isMember = useAccount()?.hasActiveMembership ?? false;
-  const { error } = useQuery({ ...spotForecastQuery(spot), enabled: isMember });
+  const { error } = useQuery({ ...createSpotForecastQuery(spot), enabled: isMember });
   // The stored account can predate the expiry of its membership.
   return !isMember || hasStatus(error, 403);
 }
@@ -21,7 +21,7 @@ export function useIsForecastLocked(spot: Schemas['SpotSummary']): boolean {
 export function useForecast(spot: Schemas['SpotSummary']) {
   const { lat, lng } = spot;
   // `useIsForecastLocked` has already started the request.
-  const query = useQuery({ ...spotForecastQuery(spot), retryOnMount: false });
+  const query = useQuery({ ...createSpotForecastQuery(spot), retryOnMount: false });
   const now = useCurrentMinute();
   const hourStart = now - (now % HOUR_MS);
   const forecast = useMemo(() => {

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
-import { spotRegionsQuery } from '@/api/spots';
+import { createSpotRegionsQuery } from '@/api/spots';
 import { createBoundsAround, padBounds, type Bounds, type Position } from '@/lib/geo/bounds';
 import { resetFilter, useFilterStore } from '@/stores/filterStore';
 import { useMapViewStore, type MapDestination } from '@/stores/mapViewStore';
@@ -22,7 +22,7 @@ function getDestinationBounds(destination: MapDestination): Bounds {
 function useFilteredRegion() {
   const { types, countryCode, region } = useFilterStore();
   const { data } = useQuery({
-    ...spotRegionsQuery({ type: types, countryCode: countryCode ?? undefined }),
+    ...createSpotRegionsQuery({ type: types, countryCode: countryCode ?? undefined }),
     enabled: countryCode !== null,
   });
   const summary = region

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { markerSpotsQuery } from '@/api/map';
+import { createMarkerSpotsQuery } from '@/api/map';
 import type { Schemas } from '@/api/types';
 
 /** Loads the names and covers of the spots among at most `MAX_MARKER_SPOT_IDS` markers. */
 export function useMarkerSpots(markers: Schemas['Marker'][]) {
   const spotIds = markers.filter(({ kind }) => kind === 'spot').map(({ id }) => id);
-  return useQuery(markerSpotsQuery(spotIds));
+  return useQuery(createMarkerSpotsQuery(spotIds));
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { markersQuery } from '@/api/map';
+import { createMarkerListQuery } from '@/api/map';
 import type { Schemas } from '@/api/types';
 import { useDebouncedValue } from '@/hooks/common/useDebouncedValue';
 import { scaleBounds, type Bounds } from '@/lib/geo/bounds';
@@ -18,7 +18,7 @@ export function useMarkers(visibleBounds: Bounds) {
   const filter = useFilterStore();
   const settledBounds = useDebouncedValue(visibleBounds, PAN_DEBOUNCE_MS);
   const { data, error, refetch } = useQuery(
-    markersQuery({
+    createMarkerListQuery({
       ...scaleBounds(settledBounds, OVERSCAN_FACTOR),
       ...convertFilterToQuery(filter),
       category: filter.category,

@@ -17,14 +17,14 @@ export type ChatMessage = StoredMessage | UnsentMessage;
 
 /** The rows of a chat, newest first. Showing the peer's messages marks them read. */
 export function useChatMessages(thread: Schemas['ThreadDetail']) {
-  const queryCache = useQueryClient();
+  const queryClient = useQueryClient();
   const accountId = useAccount()?.id;
   const query = useInfiniteQuery(createMessageListQuery(thread.id));
   const outboxMessages = useUnsentMessages(thread.id);
   const isVisible = useIsScreenVisible();
   const { mutate: markRead } = useMutation({
     mutationFn: (sequence: number) => markThreadRead(thread.id, sequence),
-    onSuccess: () => refreshThreads(queryCache),
+    onSuccess: () => refreshThreads(queryClient),
   });
 
   function addStatus(message: Schemas['MessageDetail']): StoredMessage {

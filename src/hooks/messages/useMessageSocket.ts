@@ -18,28 +18,28 @@ function isChatOnScreen(threadId: string): boolean {
 
 /** Keeps the signed-in user's socket open, and applies its events to the cache and to push. */
 export function useMessageSocket(): void {
-  const queryCache = useQueryClient();
+  const queryClient = useQueryClient();
   const { push } = useServices();
   const token = useAccountStore((state) => state.token);
   const accountId = useAccount()?.id;
 
   useEffect(() => {
     if (!token) return;
-    const refreshInbox = () => void restartQueries(queryCache, inboxKeys.all);
+    const refreshInbox = () => void restartQueries(queryClient, inboxKeys.all);
     return openMessageSocket(token, {
       // Events are not replayed, so whatever was missed arrives by REST.
       onConnect: refreshInbox,
       // The requests get 401, which signs the user out.
       onUnauthenticated: refreshInbox,
-      onMessage: (message) => void insertMessage(queryCache, message),
+      onMessage: (message) => void insertMessage(queryClient, message),
       onRead({ threadId, readerId }) {
-        refreshThreads(queryCache);
+        refreshThreads(queryClient);
         if (readerId === accountId) void push.dismiss(threadId);
       },
       async onNotification(event) {
         if (event.kind !== 'follow_dm') {
-          void restartQueries(queryCache, inboxKeys.notifications);
-          void restartQueries(queryCache, inboxKeys.unreadCounts);
+          void restartQueries(queryClient, inboxKeys.notifications);
+          void restartQueries(queryClient, inboxKeys.unreadCounts);
         } else if (!isChatOnScreen(event.threadId)) {
           if (focusManager.isFocused()) await push.register();
           const body = event.text ?? i18n.t('messages.photo');
@@ -47,5 +47,5 @@ export function useMessageSocket(): void {
         }
       },
     });
-  }, [token, accountId, queryCache, push]);
+  }, [token, accountId, queryClient, push]);
 }

@@ -10,12 +10,12 @@ import { useIsScreenVisible } from './useIsScreenVisible';
 
 /** Showing the list marks it read. The loaded rows keep their unread mark until the next fetch. */
 export function useNotificationList(category: Schemas['NotificationCategory']) {
-  const queryCache = useQueryClient();
+  const queryClient = useQueryClient();
   const query = useInfiniteQuery(createNotificationListQuery(category));
   const isVisible = useIsScreenVisible();
   const { mutate: markRead } = useMutation({
     mutationFn: markNotificationsRead,
-    onSuccess: () => restartQueries(queryCache, inboxKeys.unreadCounts),
+    onSuccess: () => restartQueries(queryClient, inboxKeys.unreadCounts),
   });
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
   const until = items.find((item) => !item.read)?.createdAt;

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { hasErrorCode, NETWORK_ERROR_CODE } from '@/api/ApiError';
 import { sendMessage } from '@/api/messageSocket';
 import { useAccount } from '@/hooks/accounts/useAccount';
-import { showErrorToast } from '@/hooks/common/showErrorToast';
+import { showFailureToast } from '@/hooks/common/showFailureToast';
 import { usePublishWithMedia } from '@/hooks/media/usePublishWithMedia';
 import { removeFromOutbox, useOutboxStore, type OutboxMessage } from '@/stores/outboxStore';
 
@@ -34,7 +34,7 @@ export function useUnsentMessages(threadId: string): UnsentMessage[] {
 
 /** Returns a function that sends a message of the outbox, and removes it there once stored. */
 export function useSendMessage(threadId: string): (message: OutboxMessage) => void {
-  const queryCache = useQueryClient();
+  const queryClient = useQueryClient();
   const publishWithMedia = usePublishWithMedia('message');
   const { mutate } = useMutation({
     mutationKey: SEND_MUTATION_KEY,
@@ -45,13 +45,13 @@ export function useSendMessage(threadId: string): (message: OutboxMessage) => vo
         sendMessage(threadId, { id, text, imageId }),
       ),
     async onSuccess(message) {
-      await insertMessage(queryCache, message);
+      await insertMessage(queryClient, message);
       removeFromOutbox(message.id);
     },
     onError(error) {
       if (hasErrorCode(error, NETWORK_ERROR_CODE)) return;
-      showErrorToast(error);
-      refreshThreads(queryCache);
+      showFailureToast(error);
+      refreshThreads(queryClient);
     },
   });
   return mutate;

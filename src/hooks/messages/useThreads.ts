@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { createThreadQuery, openThread, threadListQuery } from '@/api/messages';
-import { showErrorToast } from '@/hooks/common/showErrorToast';
+import { showFailureToast } from '@/hooks/common/showFailureToast';
 
 export function useThreadList() {
   return useInfiniteQuery(threadListQuery);
@@ -15,13 +15,13 @@ export function useThread(threadId: string) {
 /** Shows the chat with a user, creating its thread if there is none. */
 export function useOpenThread() {
   const navigation = useNavigation();
-  const queryCache = useQueryClient();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: openThread,
     onSuccess(thread) {
-      queryCache.setQueryData(createThreadQuery(thread.id).queryKey, thread);
+      queryClient.setQueryData(createThreadQuery(thread.id).queryKey, thread);
       navigation.navigate('Chat', { threadId: thread.id });
     },
-    onError: showErrorToast,
+    onError: showFailureToast,
   });
 }

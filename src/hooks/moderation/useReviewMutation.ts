@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { invalidateContent } from '@/api/contentCache';
 import {
-  reportGroupListQuery,
+  createReportGroupListQuery,
   reviewReports,
   type ReportTarget,
   type ReviewAction,
 } from '@/api/moderation';
-import { showErrorToast } from '@/hooks/common/showErrorToast';
+import { showFailureToast } from '@/hooks/common/showFailureToast';
 import { showToast } from '@/stores/feedbackStore';
 
 interface Review {
@@ -25,8 +25,9 @@ export function useReviewMutation() {
       invalidateContent(queryClient);
       showToast(t(`community.moderation.outcomes.${action}`));
     },
-    onError: showErrorToast,
+    onError: showFailureToast,
     // After a refusal too, which means that another moderator has reviewed the reports.
-    onSettled: () => queryClient.invalidateQueries({ queryKey: reportGroupListQuery().queryKey }),
+    onSettled: () =>
+      queryClient.invalidateQueries({ queryKey: createReportGroupListQuery().queryKey }),
   });
 }

@@ -2,11 +2,11 @@ import type { QueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 
 import { ApiError } from '@/api/ApiError';
-import { collectionDetailQuery, collectionListQuery } from '@/api/collections';
+import { createCollectionDetailQuery, createCollectionListQuery } from '@/api/collections';
 import { savedListQuery } from '@/api/reactions';
-import { spotDetailQuery } from '@/api/spots';
+import { createSpotDetailQuery } from '@/api/spots';
 import type { Schemas } from '@/api/types';
-import { spotWeatherQuery } from '@/api/weather';
+import { createSpotWeatherQuery } from '@/api/weather';
 import { DAY_MS } from '@/lib/solar/interval';
 
 import { listCachedSpots, listSpotCollectionIds } from './offlineQueries';
@@ -26,7 +26,7 @@ async function downloadSpot(
   { id, revision }: Schemas['SpotVersion'],
   isSaved: boolean,
 ): Promise<void> {
-  const options = spotDetailQuery(id);
+  const options = createSpotDetailQuery(id);
   const state = queryClient.getQueryState(options.queryKey);
   const isCurrent =
     state?.data?.revision === revision &&
@@ -41,7 +41,7 @@ function listCoverAndWeatherDownloads(
 ): Download[] {
   const coverUrls = spots.flatMap(({ cover }) => cover?.cardUrl ?? []);
   const weatherQueries = spots
-    .map(spotWeatherQuery)
+    .map(createSpotWeatherQuery)
     .filter(
       ({ queryKey }, index) =>
         index < FRESH_WEATHER_SPOT_COUNT || !queryClient.getQueryData(queryKey),
@@ -74,7 +74,7 @@ export async function downloadOfflineSpots(
 ): Promise<void> {
   const spotPaging = { pages: SAVED_SPOT_PAGE_COUNT, staleTime: 0 };
   const collectionPaging = { pages: COLLECTION_PAGE_COUNT, staleTime: 0 };
-  const ownCollections = collectionListQuery({ ownerId: userId });
+  const ownCollections = createCollectionListQuery({ ownerId: userId });
   await runDownloads(
     [
       () => queryClient.infiniteQuery({ ...savedListQuery('spot'), ...spotPaging }),
@@ -89,7 +89,7 @@ export async function downloadOfflineSpots(
   await runDownloads(
     [
       ...listSpotCollectionIds(queryClient, userId).map(
-        (id) => () => queryClient.query({ ...collectionDetailQuery(id), staleTime: 0 }),
+        (id) => () => queryClient.query({ ...createCollectionDetailQuery(id), staleTime: 0 }),
       ),
       ...versions.map(
         (version) => () => downloadSpot(queryClient, version, savedIds.has(version.id)),

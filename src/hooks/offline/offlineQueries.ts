@@ -1,11 +1,11 @@
 /** Moves the queries of saved spots between the query cache and the device's storage. */
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
-import { collectionKeys, collectionListQuery } from '@/api/collections';
-import { offlineSpotsQuery } from '@/api/offline';
+import { collectionKeys, createCollectionListQuery } from '@/api/collections';
+import { createOfflineSpotsQuery } from '@/api/offline';
 import { savedListQuery, saveKeys } from '@/api/reactions';
-import { spotDetailQuery } from '@/api/spots';
-import { spotForecastQuery, spotWeatherQuery, weatherKeys } from '@/api/weather';
+import { createSpotDetailQuery } from '@/api/spots';
+import { createSpotForecastQuery, createSpotWeatherQuery, weatherKeys } from '@/api/weather';
 import { writeOfflineQueries, type StoredQuery } from '@/stores/offlineStorage';
 
 /** The prefixes of every key that can be stored. */
@@ -15,14 +15,14 @@ export function listOfflineKeyPrefixes(userId: string): QueryKey[] {
     weatherKeys.all,
     collectionKeys.list({ ownerId: userId }),
     collectionKeys.detail('').slice(0, -1),
-    spotDetailQuery('').queryKey.slice(0, -1),
+    createSpotDetailQuery('').queryKey.slice(0, -1),
   ];
 }
 
 /** The cached collections of spots that the user owns or has saved. */
 export function listSpotCollectionIds(queryClient: QueryClient, userId: string): string[] {
   const lists = [
-    queryClient.getQueryData(collectionListQuery({ ownerId: userId }).queryKey),
+    queryClient.getQueryData(createCollectionListQuery({ ownerId: userId }).queryKey),
     queryClient.getQueryData(savedListQuery('collection').queryKey),
   ];
   const collections = lists.flatMap((list) => list?.pages.flatMap((page) => page.items) ?? []);
@@ -32,7 +32,9 @@ export function listSpotCollectionIds(queryClient: QueryClient, userId: string):
 }
 
 export function listCachedSpots(queryClient: QueryClient, versions: { id: string }[]) {
-  return versions.flatMap(({ id }) => queryClient.getQueryData(spotDetailQuery(id).queryKey) ?? []);
+  return versions.flatMap(
+    ({ id }) => queryClient.getQueryData(createSpotDetailQuery(id).queryKey) ?? [],
+  );
 }
 
 function readCachedQueries(queryClient: QueryClient, queryKeys: QueryKey[]): StoredQuery[] {
@@ -44,7 +46,7 @@ function readCachedQueries(queryClient: QueryClient, queryKeys: QueryKey[]): Sto
 }
 
 export async function storeOfflineQueries(queryClient: QueryClient, userId: string): Promise<void> {
-  const { queryKey: versionsKey } = offlineSpotsQuery(userId);
+  const { queryKey: versionsKey } = createOfflineSpotsQuery(userId);
   const versions = queryClient.getQueryData(versionsKey);
   if (!versions) return;
   const spots = listCachedSpots(queryClient, versions);
@@ -57,10 +59,10 @@ export async function storeOfflineQueries(queryClient: QueryClient, userId: stri
   ];
   const spotKeys = [
     ...spots.flatMap((spot) => [
-      spotDetailQuery(spot.id).queryKey,
-      spotWeatherQuery(spot).queryKey,
+      createSpotDetailQuery(spot.id).queryKey,
+      createSpotWeatherQuery(spot).queryKey,
     ]),
-    ...spots.map((spot) => spotForecastQuery(spot).queryKey),
+    ...spots.map((spot) => createSpotForecastQuery(spot).queryKey),
   ];
   await writeOfflineQueries(
     userId,

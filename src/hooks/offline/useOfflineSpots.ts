@@ -1,7 +1,7 @@
 import { focusManager, partialMatchKey, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { offlineSpotsQuery } from '@/api/offline';
+import { createOfflineSpotsQuery } from '@/api/offline';
 import { deleteOfflineQueries, readOfflineQueries } from '@/stores/offlineStorage';
 
 import { downloadOfflineSpots } from './downloadOfflineSpots';
@@ -70,7 +70,7 @@ export function useOfflineSpots(userId: string | undefined): void {
   const isRestored = useRestoredQueries(userId);
   useStoredQueries(isRestored ? userId : undefined);
   const { data: versions, dataUpdatedAt } = useQuery({
-    ...offlineSpotsQuery(userId ?? ''),
+    ...createOfflineSpotsQuery(userId ?? ''),
     enabled: isRestored,
   });
 

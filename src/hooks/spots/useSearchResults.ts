@@ -1,8 +1,8 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { settlementSearchQuery } from '@/api/geo';
-import { spotListQuery } from '@/api/spots';
+import { createSettlementSearchQuery } from '@/api/geo';
+import { createSpotListQuery } from '@/api/spots';
 import { doesLabelStartWith } from '@/lib/searchInput';
 import { convertFilterToQuery, useFilterStore } from '@/stores/filterStore';
 import { SPOT_TYPES } from '@/theme/spotTypeIcons';
@@ -15,11 +15,11 @@ export function useSearchResults(query: string) {
   const { t } = useTranslation();
   const spotFilter = { ...convertFilterToQuery(useFilterStore()), q: query };
   const spotsQuery = useInfiniteQuery({
-    ...spotListQuery(spotFilter),
+    ...createSpotListQuery(spotFilter),
     placeholderData: keepPreviousData,
   });
   const settlementsQuery = useQuery({
-    ...settlementSearchQuery(query),
+    ...createSettlementSearchQuery(query),
     placeholderData: keepPreviousData,
   });
   return {

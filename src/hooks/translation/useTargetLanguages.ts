@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { translationTargetsQuery } from '@/api/translation';
+import { createTranslationTargetsQuery } from '@/api/translation';
 import type { Schemas } from '@/api/types';
 import { selectValidTranslations, useTranslationStore } from '@/stores/translationStore';
 
 /** The languages that `spot` can be read in: the server's, and those stored on the device. */
 export function useTargetLanguages(spot: Schemas['SpotDetail']) {
-  const query = useQuery(translationTargetsQuery(spot.id, spot.revision));
+  const query = useQuery(createTranslationTargetsQuery(spot.id, spot.revision));
   const state = useTranslationStore();
   const storedLanguages = selectValidTranslations(state, spot).map((entry) => entry.language);
   const languages = [...new Set([...(query.data?.languages ?? []), ...storedLanguages])];

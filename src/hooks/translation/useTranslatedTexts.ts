@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import { spotDetailQuery } from '@/api/spots';
+import { createSpotDetailQuery } from '@/api/spots';
 import { translateSpot } from '@/api/translation';
 import type { Schemas } from '@/api/types';
 import type { SpotTexts } from '@/lib/translation/spotTexts';
@@ -17,7 +17,7 @@ export function useTranslatedTexts(
   language: string | null,
   onError: (error: Error) => void,
 ): SpotTexts | undefined {
-  const queryCache = useQueryClient();
+  const queryClient = useQueryClient();
   const texts = useTranslationStore(
     (state) =>
       selectValidTranslations(state, spot).find((entry) => entry.language === language)?.texts,
@@ -29,7 +29,7 @@ export function useTranslatedTexts(
         storeTranslation(spot, target, translation);
       } else {
         // The spot on screen is out of date. Its new revision runs the effect below again.
-        await queryCache.fetchQuery({ ...spotDetailQuery(spot.id), staleTime: 0 });
+        await queryClient.fetchQuery({ ...createSpotDetailQuery(spot.id), staleTime: 0 });
       }
     },
   });

@@ -2,7 +2,7 @@ import type { Schemas } from '@/api/types';
 import type { Position } from '@/lib/geo/bounds';
 import { resolveTimeZone } from '@/lib/solar/localTime';
 
-import { formatWallClock } from './calendar';
+import { formatWallClock } from './wallClock';
 
 export interface EventInfo extends Position {
   start: string;

@@ -1,3 +1,5 @@
+import type { Position } from '@/lib/geo/bounds';
+
 import {
   BLUE_BAND,
   findBandIntervals,
@@ -8,7 +10,7 @@ import {
   type HalfDay,
 } from './elevationBands';
 import { DAY_MS, getMidpoint, type Interval } from './interval';
-import { getHalfDayIndex, type Coordinates } from './sunPosition';
+import { getHalfDayIndex } from './sunPosition';
 
 export interface HalfDayLight {
   goldenHour: Interval | null;
@@ -26,7 +28,7 @@ export interface DayLight {
   goldenIntervals: Interval[];
 }
 
-function getSolarDay(position: Coordinates, instant: number): [HalfDay, HalfDay] {
+function getSolarDay(position: Position, instant: number): [HalfDay, HalfDay] {
   const morningIndex = 2 * Math.floor(getHalfDayIndex(position.lng, instant) / 2);
   return [getHalfDay(position, morningIndex), getHalfDay(position, morningIndex + 1)];
 }
@@ -37,7 +39,7 @@ function findPolarState([morning, evening]: [HalfDay, HalfDay]): DayLight['polar
   return Math.max(...elevations) < SUNRISE_ELEVATION ? 'polarNight' : null;
 }
 
-function computeHalfDayLight(position: Coordinates, halfDay: HalfDay): HalfDayLight {
+function computeHalfDayLight(position: Position, halfDay: HalfDay): HalfDayLight {
   return {
     goldenHour: findBandIntervals(position, GOLDEN_BAND, halfDay)[0] ?? null,
     blueHour: findBandIntervals(position, BLUE_BAND, halfDay)[0] ?? null,
@@ -46,7 +48,7 @@ function computeHalfDayLight(position: Coordinates, halfDay: HalfDay): HalfDayLi
 }
 
 /** The light before and after the solar noon of `dayRange`. Its times can cross midnight. */
-export function computeDayLight(position: Coordinates, dayRange: Interval): DayLight {
+export function computeDayLight(position: Position, dayRange: Interval): DayLight {
   const solarDay = getSolarDay(position, getMidpoint(dayRange));
   const [morning, evening] = solarDay;
   const solarRange = { start: morning.start, end: evening.end };
@@ -59,7 +61,7 @@ export function computeDayLight(position: Coordinates, dayRange: Interval): DayL
 }
 
 /** The golden hour in progress, or the next one. Null during polar day and polar night. */
-export function findNextGoldenHour(position: Coordinates, now: number): Interval | null {
+export function findNextGoldenHour(position: Position, now: number): Interval | null {
   if (findPolarState(getSolarDay(position, now))) return null;
   const findFirstWithin = (durationMs: number) =>
     findBandIntervals(position, GOLDEN_BAND, { start: now, end: now + durationMs })[0];

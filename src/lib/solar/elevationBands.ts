@@ -1,5 +1,7 @@
+import type { Position } from '@/lib/geo/bounds';
+
 import { hasOverlap, roundToMinute, type Interval } from './interval';
-import { getHalfDayIndex, getHalfDayStart, getSunPosition, type Coordinates } from './sunPosition';
+import { getHalfDayIndex, getHalfDayStart, getSunPosition } from './sunPosition';
 
 /** A range of the sun's geometric elevation, in degrees. */
 interface ElevationBand {
@@ -21,7 +23,7 @@ export interface HalfDay extends Interval {
   endElevation: number;
 }
 
-export function getHalfDay(position: Coordinates, halfDayIndex: number): HalfDay {
+export function getHalfDay(position: Position, halfDayIndex: number): HalfDay {
   const start = getHalfDayStart(position.lng, halfDayIndex);
   const end = getHalfDayStart(position.lng, halfDayIndex + 1);
   return {
@@ -34,7 +36,7 @@ export function getHalfDay(position: Coordinates, halfDayIndex: number): HalfDay
 
 /** The minute at which the sun passes `elevation` during `halfDay`, if it does. */
 export function findCrossing(
-  position: Coordinates,
+  position: Position,
   halfDay: HalfDay,
   elevation: number,
 ): number | null {
@@ -55,7 +57,7 @@ function isInBand(elevation: number, { min, max }: ElevationBand): boolean {
   return min <= elevation && elevation <= max;
 }
 
-function clipToBand(position: Coordinates, halfDay: HalfDay, band: ElevationBand): Interval | null {
+function clipToBand(position: Position, halfDay: HalfDay, band: ElevationBand): Interval | null {
   const { startElevation, endElevation } = halfDay;
   if (Math.max(startElevation, endElevation) < band.min) return null;
   if (Math.min(startElevation, endElevation) > band.max) return null;
@@ -68,7 +70,7 @@ function clipToBand(position: Coordinates, halfDay: HalfDay, band: ElevationBand
 
 /** The intervals that overlap `range` and have the sun within `band`. They can extend past it. */
 export function findBandIntervals(
-  position: Coordinates,
+  position: Position,
   band: ElevationBand,
   range: Interval,
 ): Interval[] {

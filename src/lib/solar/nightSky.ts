@@ -8,9 +8,10 @@ import {
   SearchRiseSet,
 } from 'astronomy-engine';
 
+import type { Position } from '@/lib/geo/bounds';
+
 import { DARKNESS_BAND, findBandIntervals } from './elevationBands';
 import { DAY_MS, getMidpoint, roundToMinute, type Interval } from './interval';
-import type { Coordinates } from './sunPosition';
 
 const MOON_PHASES = [
   'new',
@@ -27,14 +28,14 @@ const PRINCIPAL_PHASE_DEGREES = 12;
 const RISING = 1;
 const SETTING = -1;
 
-function findMoonEvent({ lat, lng }: Coordinates, direction: number, { start, end }: Interval) {
+function findMoonEvent({ lat, lng }: Position, direction: number, { start, end }: Interval) {
   const observer = new Observer(lat, lng, 0);
   const dayCount = (end - start) / DAY_MS;
   const time = SearchRiseSet(Body.Moon, observer, direction, new Date(start), dayCount);
   return time && roundToMinute(time.date.getTime());
 }
 
-export function isMoonUp({ lat, lng }: Coordinates, instant: number): boolean {
+export function isMoonUp({ lat, lng }: Position, instant: number): boolean {
   const date = new Date(instant);
   const observer = new Observer(lat, lng, 0);
   const { ra, dec } = Equator(Body.Moon, date, observer, true, true);
@@ -53,7 +54,7 @@ function getPhaseName(phaseAngle: number): (typeof MOON_PHASES)[number] {
 }
 
 /** The longest part of `darkness` with the moon below the horizon. */
-function findMoonlessInterval(position: Coordinates, darkness: Interval): Interval | null {
+function findMoonlessInterval(position: Position, darkness: Interval): Interval | null {
   const boundaries = [RISING, SETTING]
     .map((direction) => findMoonEvent(position, direction, darkness))
     .filter((instant) => instant !== null)
@@ -66,7 +67,7 @@ function findMoonlessInterval(position: Coordinates, darkness: Interval): Interv
 }
 
 /** The moon's rise and set within `dayRange`, and the first darkness that ends after `from`. */
-export function computeNightSky(position: Coordinates, dayRange: Interval, from: number) {
+export function computeNightSky(position: Position, dayRange: Interval, from: number) {
   const searchRange = { start: from, end: from + DAY_MS };
   const [night] = findBandIntervals(position, DARKNESS_BAND, searchRange);
   // The previous date's part of a night in progress would contradict this date's moon times.

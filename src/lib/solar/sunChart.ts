@@ -1,5 +1,7 @@
+import type { Position } from '@/lib/geo/bounds';
+
 import type { Interval } from './interval';
-import { getSunPosition, type Coordinates } from './sunPosition';
+import { getSunPosition } from './sunPosition';
 
 const SEGMENT_COUNT = 144;
 /** The horizon stays in view, with this many degrees on both of its sides. */
@@ -11,7 +13,7 @@ export interface SunSample {
   elevation: number;
 }
 
-export function sampleSunPath(position: Coordinates, { start, end }: Interval): SunSample[] {
+export function sampleSunPath(position: Position, { start, end }: Interval): SunSample[] {
   return Array.from({ length: SEGMENT_COUNT + 1 }, (_, index) => {
     const fraction = index / SEGMENT_COUNT;
     const { elevation } = getSunPosition(position, start + (end - start) * fraction);

@@ -8,12 +8,9 @@ import {
   SunPosition,
 } from 'astronomy-engine';
 
-import { DAY_MS } from './interval';
+import type { Position } from '@/lib/geo/bounds';
 
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
+import { DAY_MS } from './interval';
 
 /** In degrees. Both values are the same for every observer. */
 interface Ephemeris {
@@ -51,7 +48,7 @@ function getEphemeris(instant: number): Ephemeris {
 }
 
 /** In degrees: the geometric elevation, without refraction, and the azimuth from north. */
-export function getSunPosition({ lat, lng }: Coordinates, instant: number) {
+export function getSunPosition({ lat, lng }: Position, instant: number) {
   const { declination, equationOfTime } = getEphemeris(instant);
   const hourAngle = (((instant % DAY_MS) / DAY_MS) * 360 - 180 + lng + equationOfTime) * DEG2RAD;
   const sinLat = Math.sin(lat * DEG2RAD);

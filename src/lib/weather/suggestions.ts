@@ -1,8 +1,9 @@
 import type { Schemas } from '@/api/types';
+import type { Position } from '@/lib/geo/bounds';
 import { DARKNESS_BAND, findBandIntervals, GOLDEN_BAND } from '@/lib/solar/elevationBands';
 import { getMidpoint, hasOverlap, HOUR_MS, type Interval } from '@/lib/solar/interval';
 import { getMoonLitFraction, isMoonUp } from '@/lib/solar/nightSky';
-import { getSunPosition, type Coordinates } from '@/lib/solar/sunPosition';
+import { getSunPosition } from '@/lib/solar/sunPosition';
 
 const MAX_DIM_MOON_FRACTION = 0.25;
 
@@ -16,7 +17,7 @@ interface Hour extends Interval {
   visibilityM: number;
   sunElevation: number;
   isGolden: boolean;
-  position: Coordinates;
+  position: Position;
 }
 
 function hasCondition(hour: Hour, ...conditions: Schemas['Condition'][]): boolean {
@@ -84,7 +85,7 @@ export interface Suggestion extends Interval {
   maxWindKph: number;
 }
 
-function addLight(forecastHours: Schemas['ForecastHour'][], position: Coordinates): Hour[] {
+function addLight(forecastHours: Schemas['ForecastHour'][], position: Position): Hour[] {
   const hours = forecastHours.map((hour) => {
     const start = Date.parse(hour.time);
     return {
@@ -120,7 +121,7 @@ function findFirstRun(hours: Hour[], matches: (hour: Hour) => boolean): Hour[] {
 /** One suggestion for each rule that matches, for its first run of hours, the earliest first. */
 export function deriveSuggestions(
   forecastHours: Schemas['ForecastHour'][],
-  position: Coordinates,
+  position: Position,
 ): Suggestion[] {
   const hours = addLight(forecastHours, position);
   return RULES.flatMap(({ id, kind, matches }) => {

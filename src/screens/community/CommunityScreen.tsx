@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { dynamicListQuery, type Dynamic, type DynamicCategory } from '@/api/dynamics';
+import { createDynamicListQuery, type Dynamic, type DynamicCategory } from '@/api/dynamics';
 import { DynamicCard } from '@/components/community/DynamicCard';
 import { DynamicsSkeleton } from '@/components/community/DynamicsSkeleton';
 import { EmptyFeed } from '@/components/community/EmptyFeed';
@@ -18,7 +18,7 @@ import { DYNAMIC_CATEGORIES } from '@/theme/dynamicCategories';
 export function CommunityScreen() {
   const { t } = useTranslation();
   const [selectedCategory, setSelectedCategory] = useState<DynamicCategory>();
-  const query = useInfiniteQuery(dynamicListQuery(selectedCategory));
+  const query = useInfiniteQuery(createDynamicListQuery(selectedCategory));
   const listRef = useRef<FlashListRef<Dynamic>>(null);
   useScrollToTop(listRef);
   return (

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { ScrollView, View } from 'react-native';
 
-import { dynamicDetailQuery } from '@/api/dynamics';
+import { createDynamicDetailQuery } from '@/api/dynamics';
 import { CommentSection } from '@/components/comments/CommentSection';
 import { CategoryBadge } from '@/components/community/CategoryBadge';
 import { DynamicHeader } from '@/components/community/DynamicHeader';
@@ -24,7 +24,7 @@ const SKELETON = (
 );
 
 export function DynamicDetailScreen({ route }: ScreenProps<'DynamicDetail'>) {
-  const query = useQuery(dynamicDetailQuery(route.params.dynamicId));
+  const query = useQuery(createDynamicDetailQuery(route.params.dynamicId));
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom = useBottomClearance();
   const event = query.data && findEventInfo(query.data);

@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { reportGroupListQuery } from '@/api/moderation';
+import { createReportGroupListQuery } from '@/api/moderation';
 import { DynamicsSkeleton } from '@/components/community/DynamicsSkeleton';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
@@ -12,7 +12,7 @@ import { StateMessage } from '@/components/ui/StateMessage';
 
 export function ModerationScreen() {
   const { t } = useTranslation();
-  const query = useInfiniteQuery(reportGroupListQuery());
+  const query = useInfiniteQuery(createReportGroupListQuery());
   return (
     <Screen>
       <ScreenHeader title={t('accounts.settings.moderationQueue')} />

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { spotDetailQuery } from '@/api/spots';
+import { createSpotDetailQuery } from '@/api/spots';
 import { SpotFormView } from '@/components/editing/SpotFormView';
 import { QueryScreen } from '@/components/layout/QueryScreen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
@@ -16,7 +16,7 @@ const skeleton = (
 
 function SpotEditForm({ spotId }: { spotId: string }) {
   return (
-    <QueryScreen query={useQuery(spotDetailQuery(spotId))} skeleton={skeleton}>
+    <QueryScreen query={useQuery(createSpotDetailQuery(spotId))} skeleton={skeleton}>
       {(spot) => <SpotFormView spot={spot} />}
     </QueryScreen>
   );

@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 
-import { revisionListQuery } from '@/api/spotEditing';
+import { createRevisionListQuery } from '@/api/spotEditing';
 import { RevisionCard } from '@/components/editing/RevisionCard';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/navigation/types';
 export function SpotHistoryScreen({ route, navigation }: ScreenProps<'SpotHistory'>) {
   const { t } = useTranslation();
   const { spotId } = route.params;
-  const query = useInfiniteQuery(revisionListQuery(spotId));
+  const query = useInfiniteQuery(createRevisionListQuery(spotId));
   const revertRevision = useRevertRevision(spotId);
   const isModerator = useAccount()?.role === 'moderator';
   const revertedNumbers = query.data?.pages.flatMap((page) =>

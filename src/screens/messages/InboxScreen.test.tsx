@@ -105,8 +105,8 @@ describe('inbox', () => {
     api.on('get', '/notifications', () => createPage([notification]));
     api.on('get', '/works/{work_id}', () => createWork({ id: 'target-1' }));
     api.on('get', '/comments', () => ({ ...createPage([comment]), commentCount: 1 }));
-    const { user, queryCache } = await renderInbox(api);
-    queryCache.setQueryData(commentKeys.list({ targetType: 'work', targetId: 'target-1' }), {
+    const { user, queryClient } = await renderInbox(api);
+    queryClient.setQueryData(commentKeys.list({ targetType: 'work', targetId: 'target-1' }), {
       pages: [{ ...createPage([]), commentCount: 0 }],
       pageParams: [undefined],
     });

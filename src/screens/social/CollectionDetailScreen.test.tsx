@@ -27,7 +27,7 @@ async function renderCollection() {
     route: { name: 'CollectionDetail', params: { collectionId: collection.id } },
   });
   const likeButton = await screen.findByRole('checkbox', { name: 'Like, 7 likes' });
-  await waitFor(() => expect(app.queryCache.isFetching()).toBe(0));
+  await waitFor(() => expect(app.queryClient.isFetching()).toBe(0));
   return { ...app, api, putLike, likeButton };
 }
 
@@ -65,12 +65,12 @@ describe('likes', () => {
   });
 
   it('does not count a like twice after a refetch', async () => {
-    const { user, api, queryCache, likeButton } = await renderCollection();
+    const { user, api, queryClient, likeButton } = await renderCollection();
     await user.press(likeButton);
     const works = [{ ...likedWork, isLiked: true, likeCount: 9 }];
     api.on('get', '/collections/{collection_id}', () => ({ ...collection, works }));
 
-    await act(() => queryCache.refetchQueries());
+    await act(() => queryClient.refetchQueries());
 
     expect(await screen.findByRole('checkbox', { name: 'Like, 9 likes' })).toBeChecked();
   });
@@ -124,12 +124,12 @@ describe('collection detail', () => {
   });
 
   it('says so when the collection has been removed', async () => {
-    const { api, queryCache } = await renderCollection();
+    const { api, queryClient } = await renderCollection();
     api.on('get', '/collections/{collection_id}', () =>
       Promise.reject(createApiError(404, 'not_found')),
     );
 
-    await act(() => queryCache.refetchQueries());
+    await act(() => queryClient.refetchQueries());
 
     expect(await screen.findByText('No longer available')).toBeOnTheScreen();
   });

@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { collectionDetailQuery } from '@/api/collections';
+import { createCollectionDetailQuery } from '@/api/collections';
 import { CollectionSkeleton } from '@/components/collections/CollectionSkeleton';
 import { CollectionView } from '@/components/collections/CollectionView';
 import { QueryScreen } from '@/components/layout/QueryScreen';
 import type { ScreenProps } from '@/navigation/types';
 
 export function CollectionDetailScreen({ route }: ScreenProps<'CollectionDetail'>) {
-  const query = useQuery(collectionDetailQuery(route.params.collectionId));
+  const query = useQuery(createCollectionDetailQuery(route.params.collectionId));
   return (
     <QueryScreen query={query} skeleton={<CollectionSkeleton />}>
       {(collection) => <CollectionView collection={collection} onRefresh={query.refetch} />}

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { collectionDetailQuery } from '@/api/collections';
+import { createCollectionDetailQuery } from '@/api/collections';
 import type { Schemas } from '@/api/types';
 import { CollectionForm } from '@/components/collections/CollectionForm';
 import { QueryScreen } from '@/components/layout/QueryScreen';
@@ -11,7 +11,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { showToast } from '@/stores/feedbackStore';
 
 function EditForm({ collectionId, onSaved }: { collectionId: string; onSaved: () => void }) {
-  const query = useQuery(collectionDetailQuery(collectionId));
+  const query = useQuery(createCollectionDetailQuery(collectionId));
   const skeleton = (
     <View className="px-4">
       <RowsSkeleton />

@@ -8,7 +8,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isRemovedError } from '@/api/ApiError';
-import { commentListQuery, type Comment } from '@/api/comments';
+import { createCommentListQuery, type Comment } from '@/api/comments';
 import { CommentComposer } from '@/components/comments/CommentComposer';
 import { CommentThread } from '@/components/comments/CommentThread';
 import { BottomBar } from '@/components/layout/BottomBar';
@@ -29,7 +29,7 @@ export function CommentsScreen({ route, navigation }: ScreenProps<'Comments'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const account = useAccount();
-  const query = useInfiniteQuery(commentListQuery({ targetType, targetId }));
+  const query = useInfiniteQuery(createCommentListQuery({ targetType, targetId }));
   const { expandedIds, setExpanded } = useExpandedThreads();
   const listRef = useRef<FlashListRef<Comment>>(null);
   const inputRef = useRef<TextInput>(null);

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { spotTypesQuery } from '@/api/spots';
+import { createSpotTypesQuery } from '@/api/spots';
 import { SpotTypeTile } from '@/components/discover/SpotTypeTile';
 import { LoadError } from '@/components/layout/LoadError';
 import { Screen } from '@/components/layout/Screen';
@@ -16,7 +16,7 @@ const GRID_CLASSES = 'flex-row flex-wrap gap-2.5 px-4';
 
 export function BrowseTypesScreen() {
   const { t } = useTranslation();
-  const query = useQuery(spotTypesQuery());
+  const query = useQuery(createSpotTypesQuery());
   const paddingBottom = useBottomClearance();
   const refreshControl = useRefreshControl(query.refetch);
   return (

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { spotDetailQuery } from '@/api/spots';
+import { createSpotDetailQuery } from '@/api/spots';
 import { QueryScreen } from '@/components/layout/QueryScreen';
 import { SpotDetailView } from '@/components/spotDetail/SpotDetailView';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
@@ -17,7 +17,7 @@ const skeleton = (
 );
 
 export function SpotDetailScreen({ route }: ScreenProps<'SpotDetail'>) {
-  const query = useQuery(spotDetailQuery(route.params.spotId));
+  const query = useQuery(createSpotDetailQuery(route.params.spotId));
   return (
     <QueryScreen query={query} skeleton={skeleton}>
       {(spot) => <SpotDetailView key={spot.id} spot={spot} />}

@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { spotListQuery } from '@/api/spots';
+import { createSpotListQuery } from '@/api/spots';
 import { NoResults } from '@/components/discover/NoResults';
 import { SpotTypeHeader } from '@/components/discover/SpotTypeHeader';
 import { Screen } from '@/components/layout/Screen';
@@ -15,7 +15,7 @@ export function SpotTypeScreen({ route }: ScreenProps<'SpotType'>) {
   const { t } = useTranslation();
   const { type } = route.params;
   const [countryCode, setCountryCode] = useState<string>();
-  const query = useInfiniteQuery(spotListQuery({ type: [type], countryCode }));
+  const query = useInfiniteQuery(createSpotListQuery({ type: [type], countryCode }));
   const empty = {
     icon: spotTypeIcons[type],
     title: t('discover.empty.spots'),

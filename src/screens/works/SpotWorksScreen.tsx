@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useTranslation } from 'react-i18next';
 
-import { spotDetailQuery } from '@/api/spots';
+import { createSpotDetailQuery } from '@/api/spots';
 import { QueryScreen } from '@/components/layout/QueryScreen';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -18,7 +18,7 @@ export function SpotWorksScreen({ route }: ScreenProps<'SpotWorks'>) {
   const { spotId } = route.params;
   const addAction = { label: t('works.addYourPhoto'), onPress: useOpenWorkForm(spotId) };
   return (
-    <QueryScreen query={useQuery(spotDetailQuery(spotId))} skeleton={<MasonrySkeleton />}>
+    <QueryScreen query={useQuery(createSpotDetailQuery(spotId))} skeleton={<MasonrySkeleton />}>
       {(spot) => (
         <Screen>
           <ScreenHeader title={spot.name}>

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { ScrollView, View } from 'react-native';
 
-import { workDetailQuery } from '@/api/works';
+import { createWorkDetailQuery } from '@/api/works';
 import { CommentSection } from '@/components/comments/CommentSection';
 import { QueryScreen } from '@/components/layout/QueryScreen';
 import { Screen } from '@/components/layout/Screen';
@@ -15,7 +15,7 @@ import { useRefreshControl } from '@/hooks/common/useRefreshControl';
 import type { ScreenProps } from '@/navigation/types';
 
 export function WorkDetailScreen({ route }: ScreenProps<'WorkDetail'>) {
-  const query = useQuery(workDetailQuery(route.params.workId));
+  const query = useQuery(createWorkDetailQuery(route.params.workId));
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom = useBottomClearance();
   return (

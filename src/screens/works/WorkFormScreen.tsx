@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { spotDetailQuery } from '@/api/spots';
-import { workDetailQuery } from '@/api/works';
+import { createSpotDetailQuery } from '@/api/spots';
+import { createWorkDetailQuery } from '@/api/works';
 import { QueryScreen } from '@/components/layout/QueryScreen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { WorkForm } from '@/components/works/WorkForm';
@@ -17,7 +17,7 @@ const FORM_SKELETON = (
 
 function WorkEditForm({ workId }: { workId: string }) {
   return (
-    <QueryScreen query={useQuery(workDetailQuery(workId))} skeleton={FORM_SKELETON}>
+    <QueryScreen query={useQuery(createWorkDetailQuery(workId))} skeleton={FORM_SKELETON}>
       {(work) => <WorkForm work={work} />}
     </QueryScreen>
   );
@@ -25,7 +25,7 @@ function WorkEditForm({ workId }: { workId: string }) {
 
 function LinkedWorkForm({ spotId }: { spotId: string }) {
   return (
-    <QueryScreen query={useQuery(spotDetailQuery(spotId))} skeleton={FORM_SKELETON}>
+    <QueryScreen query={useQuery(createSpotDetailQuery(spotId))} skeleton={FORM_SKELETON}>
       {({ id, name, type }) => <WorkForm spot={{ id, name, type }} />}
     </QueryScreen>
   );

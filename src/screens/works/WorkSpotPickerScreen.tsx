@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { spotListQuery } from '@/api/spots';
+import { createSpotListQuery } from '@/api/spots';
 import type { Schemas } from '@/api/types';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
@@ -20,7 +20,10 @@ export function WorkSpotPickerScreen({ navigation }: ScreenProps<'WorkSpotPicker
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const q = useDebouncedValue(text.trim()) || undefined;
-  const query = useInfiniteQuery({ ...spotListQuery({ q }), placeholderData: keepPreviousData });
+  const query = useInfiniteQuery({
+    ...createSpotListQuery({ q }),
+    placeholderData: keepPreviousData,
+  });
 
   function pickSpot({ id, name, type }: Schemas['LinkedSpot']): void {
     navigation.popTo('WorkForm', { pickedSpot: { id, name, type } }, { merge: true });

@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { spotListQuery } from '@/api/spots';
+import { createSpotListQuery } from '@/api/spots';
 import { SpotList } from '@/components/spots/SpotList';
 
 interface AuthorSpotListProps {
@@ -11,5 +11,5 @@ interface AuthorSpotListProps {
 }
 
 export function AuthorSpotList({ authorId, ...listProps }: AuthorSpotListProps) {
-  return <SpotList query={useInfiniteQuery(spotListQuery({ authorId }))} {...listProps} />;
+  return <SpotList query={useInfiniteQuery(createSpotListQuery({ authorId }))} {...listProps} />;
 }

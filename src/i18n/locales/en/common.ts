@@ -21,6 +21,8 @@ export const common = {
   removedTitle: 'No longer available',
   removedMessage: 'It was deleted or hidden.',
   goBack: 'Go back',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
   hidden: 'Hidden',
   hiddenNotice: 'This was reported and is hidden. Only you can see it.',
   crashTitle: 'Something went wrong',

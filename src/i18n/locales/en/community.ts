@@ -61,8 +61,6 @@ export const community = {
     hour: 'Hour',
     minute: 'Minute',
     useTime: 'Start at {{time}}',
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
     published: 'Post published',
   },
   report: {

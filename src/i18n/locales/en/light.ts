@@ -45,8 +45,6 @@ export const light = {
   calendar: {
     title: 'Choose a date',
     open: 'Change the date, {{date}}',
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
   },
   moon: {
     phases: {

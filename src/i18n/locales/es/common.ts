@@ -24,6 +24,8 @@ export const common: Translated<typeof english> = {
   removedTitle: 'Ya no está disponible',
   removedMessage: 'Se ha eliminado u ocultado.',
   goBack: 'Volver',
+  previousMonth: 'Mes anterior',
+  nextMonth: 'Mes siguiente',
   hidden: 'Oculto',
   hiddenNotice: 'Se ha denunciado y está oculto. Solo tú puedes verlo.',
   crashTitle: 'Algo ha fallado',

@@ -64,8 +64,6 @@ export const community: Translated<typeof english> = {
     hour: 'Hora',
     minute: 'Minuto',
     useTime: 'Empezar a las {{time}}',
-    previousMonth: 'Mes anterior',
-    nextMonth: 'Mes siguiente',
     published: 'Publicación creada',
   },
   report: {

@@ -48,8 +48,6 @@ export const light: Translated<typeof english> = {
   calendar: {
     title: 'Elige una fecha',
     open: 'Cambiar la fecha, {{date}}',
-    previousMonth: 'Mes anterior',
-    nextMonth: 'Mes siguiente',
   },
   moon: {
     phases: {

@@ -24,6 +24,8 @@ export const common: Translated<typeof english> = {
   removedTitle: '表示できません',
   removedMessage: '削除されたか、非表示になっています。',
   goBack: '前の画面に戻る',
+  previousMonth: '前の月',
+  nextMonth: '次の月',
   hidden: '非表示',
   hiddenNotice: '報告を受けて非表示になっています。あなただけに表示されます。',
   crashTitle: '問題が発生しました',

@@ -61,8 +61,6 @@ export const community: Translated<typeof english> = {
     hour: '時',
     minute: '分',
     useTime: '{{time}}に開始',
-    previousMonth: '前の月',
-    nextMonth: '次の月',
     published: '投稿しました',
   },
   report: {

@@ -48,8 +48,6 @@ export const light: Translated<typeof english> = {
   calendar: {
     title: '日付を選ぶ',
     open: '日付を変更、{{date}}',
-    previousMonth: '前の月',
-    nextMonth: '次の月',
   },
   moon: {
     phases: {

@@ -24,6 +24,8 @@ export const common: Translated<typeof english> = {
   removedTitle: '内容已不可用',
   removedMessage: '该内容已被删除或隐藏。',
   goBack: '返回上一页',
+  previousMonth: '上个月',
+  nextMonth: '下个月',
   hidden: '已隐藏',
   hiddenNotice: '该内容因被举报而隐藏，仅你可见。',
   crashTitle: '出了点问题',

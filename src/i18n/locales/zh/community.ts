@@ -61,8 +61,6 @@ export const community: Translated<typeof english> = {
     hour: '时',
     minute: '分',
     useTime: '{{time}} 开始',
-    previousMonth: '上个月',
-    nextMonth: '下个月',
     published: '动态已发布',
   },
   report: {

@@ -48,8 +48,6 @@ export const light: Translated<typeof english> = {
   calendar: {
     title: '选择日期',
     open: '更改日期，{{date}}',
-    previousMonth: '上个月',
-    nextMonth: '下个月',
   },
   moon: {
     phases: {

@@ -1,6 +1,6 @@
 import { describeError } from '@/i18n/errorMessages';
 import { showToast } from '@/stores/feedbackStore';
 
-export function showErrorToast(error: unknown): void {
+export function showFailureToast(error: unknown): void {
   showToast(describeError(error));
 }

@@ -1,5 +1,5 @@
 /** Calendar arithmetic on dates that are held as UTC midnights. */
-import { DAY_MS } from './interval';
+import { DAY_MS } from './solar/interval';
 
 /** The first day of the month that is `monthOffset` months after the month of `date`. */
 export function getMonthStart(date: number, monthOffset = 0): number {
@@ -16,4 +16,9 @@ export function listMonthWeeks(monthStart: number, firstWeekday: number): number
       (_, dayIndex) => monthStart + (weekIndex * 7 + dayIndex - leadingDayCount) * DAY_MS,
     ),
   );
+}
+
+/** Returns the date as `2027-06-21`, which `Date.parse` reads back. */
+export function formatIsoDate(date: number): string {
+  return new Date(date).toISOString().slice(0, 10);
 }

@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { COMPACT_FONT_SCALE, Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface PickerCellProps {
   text: string;

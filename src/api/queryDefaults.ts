@@ -6,7 +6,7 @@ import type { Page } from './types';
 const STALE_TIME_MS = 60_000;
 const MAX_RETRY_COUNT = 1;
 
-export function createQueryCache(): QueryClient {
+export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {
