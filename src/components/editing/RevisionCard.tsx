@@ -7,7 +7,7 @@ import { AuthorRow } from '@/components/layout/AuthorRow';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/common/useFormatters';
 import { useFieldChanges } from '@/hooks/editing/useFieldChanges';
 
@@ -35,7 +35,7 @@ export function RevisionCard({ revision, onRevert }: RevisionCardProps) {
             {t('editing.history.deletedEditor')} · {time}
           </Text>
         )}
-        <Text variant="badge" color="textMuted">
+        <Text variant="badge" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {t('editing.history.number', { number })}
         </Text>
       </View>

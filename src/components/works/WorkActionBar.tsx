@@ -32,15 +32,17 @@ export function WorkActionBar({ work }: { work: Schemas['WorkSummary'] }) {
           {formatShortCount(work.commentCount)}
         </Text>
       </Touchable>
-      <Touchable
-        aria-label={t('common.share')}
-        className="ml-auto h-11 w-11 items-center justify-center"
-        onPress={() => shareLink(shareTitle, `works/${work.id}`)}
-      >
-        <Icon icon={Share} size={22} />
-      </Touchable>
-      <AddToCollectionButton work={work} />
-      <SaveButton targetType="work" target={work} variant="plain" />
+      <View className="ml-auto flex-row">
+        <Touchable
+          aria-label={t('common.share')}
+          className="h-11 w-11 items-center justify-center"
+          onPress={() => shareLink(shareTitle, `works/${work.id}`)}
+        >
+          <Icon icon={Share} size={22} />
+        </Touchable>
+        <AddToCollectionButton work={work} />
+        <SaveButton targetType="work" target={work} variant="plain" />
+      </View>
     </View>
   );
 }
