@@ -4,8 +4,9 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +35,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const navigation = useContext(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(true);
 
@@ -50,6 +52,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       subscription.remove();
     };
   }, []);
+
+  // A push, a link or a 401 can open another screen, and the sheet would cover it.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
   return (
     <BottomSheetModal
