@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { createApiUser, createUniqueWord, readEmailedCode, visitorApi } from '../support/ApiUser';
 import { enterEmailedCode, signIn, submitSignInForm } from '../support/signIn';
-import { createSpot } from '../support/spots';
+import { postSpot } from '../support/spots';
 
 const PASSWORD = 'blue hour at the pier';
 
@@ -80,7 +80,7 @@ test('an edit that meets a revoked token is saved after signing in again', async
 
 test('deleting an account removes its spot and signs the user out', async ({ page }) => {
   const user = await createApiUser();
-  const spot = await createSpot(user);
+  const spot = await postSpot(user);
   await signIn(page, user);
   await page.getByRole('button', { name: 'Settings' }).click();
 

@@ -2,6 +2,8 @@ import { expect, test } from '@playwright/test';
 
 import { createApiUser, createUniqueWord, visitorApi } from '../support/ApiUser';
 import { postDynamic } from '../support/dynamics';
+import { chooseMenuAction } from '../support/menus';
+import { openCreateForm } from '../support/screens/steps';
 import { signIn } from '../support/signIn';
 import { createMediaFile } from '../support/works';
 
@@ -12,8 +14,7 @@ test('a published event keeps the time of its own zone and appears on the Map', 
 }) => {
   const body = `Sunrise walk ${createUniqueWord()}`;
   await signIn(page, await createApiUser());
-  await page.getByRole('button', { name: 'Create', exact: true }).last().click();
-  await page.getByRole('dialog').getByRole('button', { name: /^Post/ }).click();
+  await openCreateForm(page, 'dynamic');
   await page.getByRole('checkbox', { name: 'Event', exact: true }).click();
   await page.getByRole('textbox', { name: 'Text' }).fill(body);
   await page.getByRole('button', { name: /^Meeting point/ }).click();
@@ -46,8 +47,7 @@ test('a deleted post leaves the feed', async ({ page }) => {
   await page.getByRole('tab', { name: 'Community' }).click();
   await page.getByRole('link', { name: body }).click();
 
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('button', { name: 'Delete' }).click();
+  await chooseMenuAction(page, 'Delete');
   await page.getByText('Delete this post?').waitFor();
   await page.getByRole('button', { name: 'Delete' }).last().click();
 
@@ -63,8 +63,7 @@ test('the third report hides a post', async ({ page }) => {
   await signIn(page, await createApiUser());
   await page.goto(`/posts/${id}`);
 
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('button', { name: 'Report' }).click();
+  await chooseMenuAction(page, 'Report');
   await page.getByRole('radio', { name: /^Abuse/ }).click();
   await page.getByRole('button', { name: 'Send report' }).click();
 

@@ -3,11 +3,11 @@ import { expect, test } from '@playwright/test';
 import { API_URL } from '../support/addresses';
 import { createApiUser } from '../support/ApiUser';
 import { signIn } from '../support/signIn';
-import { postCollection } from '../support/social';
-import { createSpot } from '../support/spots';
+import { postCollection } from '../support/collections';
+import { postSpot } from '../support/spots';
 
 test('dragging the chart moves the sun, its bearing and the lighting', async ({ page }) => {
-  const spot = await createSpot(await createApiUser(), {
+  const spot = await postSpot(await createApiUser(), {
     lat: 51.5,
     lng: -0.12,
     countryCode: 'GB',
@@ -34,8 +34,8 @@ test('saved and collected spots open after a restart without a network', async (
   context,
 }) => {
   const [author, user] = [await createApiUser(), await createApiUser()];
-  const savedSpot = await createSpot(author, { description: 'Stand on the pier.' });
-  const collectedSpot = await createSpot(author, { description: 'Face the lighthouse.' });
+  const savedSpot = await postSpot(author, { description: 'Stand on the pier.' });
+  const collectedSpot = await postSpot(author, { description: 'Face the lighthouse.' });
   const collection = await postCollection(author, 'spot', [collectedSpot.id]);
   await user.api.put(`/saves/spot/${savedSpot.id}`);
   await user.api.put(`/saves/collection/${collection.id}`);

@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { createApiUser } from '../support/ApiUser';
+import { chooseMenuAction } from '../support/menus';
 import { postMessage, signInAndConnect } from '../support/messages';
 import { signIn } from '../support/signIn';
 
@@ -70,8 +71,7 @@ test('blocking from a chat removes the thread and stops the other user', async (
   await signInAndConnect(page, user);
   await openChatFromInbox(page, peer.displayName);
 
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('button', { name: /^Block/ }).click();
+  await chooseMenuAction(page, /^Block/);
   await page
     .getByRole('alertdialog')
     .getByRole('button', { name: /^Block/ })

@@ -1,21 +1,20 @@
 import { expect, test } from '@playwright/test';
 
 import { createApiUser, visitorApi } from '../support/ApiUser';
+import { chooseMenuAction } from '../support/menus';
+import { openCreateForm } from '../support/screens/steps';
 import { signIn, submitSignInForm } from '../support/signIn';
-import { postCollection, postWork } from '../support/social';
-import { createSpot } from '../support/spots';
+import { postCollection } from '../support/collections';
+import { postSpot } from '../support/spots';
+import { postWork } from '../support/works';
 
 test('a collection is created from a search, reordered by dragging, and deleted', async ({
   page,
 }) => {
   const user = await createApiUser();
-  const [first, second] = [await createSpot(user), await createSpot(user)];
+  const [first, second] = [await postSpot(user), await postSpot(user)];
   await signIn(page, user);
-  await page.getByRole('button', { name: 'Create', exact: true }).last().click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Collection/ })
-    .click();
+  await openCreateForm(page, 'collection');
   await page.getByRole('textbox', { name: 'Title' }).fill('Southern islands');
   await page.getByRole('button', { name: 'Add spots' }).click();
   for (const { name } of [first, second]) {
@@ -37,8 +36,7 @@ test('a collection is created from a search, reordered by dragging, and deleted'
   const { data } = await user.api.get(new URL(page.url()).pathname);
   expect(data.itemIds).toEqual([second.id, first.id]);
 
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await chooseMenuAction(page, 'Delete');
   await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByText('Collection deleted')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Edit profile' })).toBeVisible();
@@ -46,7 +44,7 @@ test('a collection is created from a search, reordered by dragging, and deleted'
 
 test('the picker puts a spot into Saved and into a collection', async ({ page }) => {
   const user = await createApiUser();
-  const spot = await createSpot(await createApiUser());
+  const spot = await postSpot(await createApiUser());
   const collection = await postCollection(user, 'spot');
   await signIn(page, user);
   await page.goto(`/spots/${spot.id}`);
@@ -65,7 +63,7 @@ test('a comment that failed offline is sent later, and takes a reply', async ({
   page,
   context,
 }) => {
-  const spot = await createSpot(await createApiUser());
+  const spot = await postSpot(await createApiUser());
   await signIn(page, await createApiUser('Tom'));
   await page.goto(`/spots/${spot.id}`);
   await page.getByRole('button', { name: 'Add a comment' }).click();

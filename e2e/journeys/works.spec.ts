@@ -1,9 +1,11 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { createApiUser, createUniqueWord } from '../support/ApiUser';
+import { chooseMenuAction } from '../support/menus';
+import { openCreateForm } from '../support/screens/steps';
 import { signIn } from '../support/signIn';
-import { createSpot } from '../support/spots';
-import { addMediaFiles, createMediaFile, openWorkForm } from '../support/works';
+import { postSpot } from '../support/spots';
+import { addMediaFiles, createMediaFile } from '../support/works';
 
 async function publishWork(page: Page, caption: string): Promise<void> {
   await addMediaFiles(page, [createMediaFile('photo.jpg')]);
@@ -12,14 +14,9 @@ async function publishWork(page: Page, caption: string): Promise<void> {
   await expect(page).toHaveURL(/\/works\/[\w-]+$/);
 }
 
-async function chooseMenuAction(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('dialog').getByRole('button', { name }).click();
-}
-
 test('a photo added from a spot appears there, and leaves when it is deleted', async ({ page }) => {
   const user = await createApiUser();
-  const spot = await createSpot(await createApiUser());
+  const spot = await postSpot(await createApiUser());
   await signIn(page, user);
   await page.goto(`/spots/${spot.id}`);
   await page.getByRole('button', { name: 'Add your photo' }).click();
@@ -36,7 +33,7 @@ test('a photo added from a spot appears there, and leaves when it is deleted', a
 test('an edited caption is found by the search in Discover', async ({ page }) => {
   const word = createUniqueWord();
   await signIn(page, await createApiUser());
-  await openWorkForm(page);
+  await openCreateForm(page, 'work');
   await publishWork(page, 'Untitled');
 
   await chooseMenuAction(page, 'Edit');
@@ -53,13 +50,13 @@ test('an edited caption is found by the search in Discover', async ({ page }) =>
 
 test('a draft with a photo survives a restart and then publishes', async ({ page }) => {
   await signIn(page, await createApiUser());
-  await openWorkForm(page);
+  await openCreateForm(page, 'work');
   await addMediaFiles(page, [createMediaFile('photo.jpg')]);
   await page.getByRole('textbox', { name: 'Aperture' }).fill('f2,8');
   await expect(page.getByLabel('Photo 1 uploaded')).toBeVisible();
 
   await page.goto('/');
-  await openWorkForm(page);
+  await openCreateForm(page, 'work');
   await page.getByRole('button', { name: 'Publish' }).click();
 
   await expect(page.getByRole('button', { name: 'Open photo 1 of 1' })).toBeVisible();

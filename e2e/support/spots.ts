@@ -1,7 +1,9 @@
+import type { Page } from '@playwright/test';
+
 import type { Schemas } from '../../src/api/types';
 import { createUniqueWord, type ApiUser } from './ApiUser';
 
-export async function createSpot(
+export async function postSpot(
   author: ApiUser,
   overrides: Partial<Schemas['SpotCreate']> = {},
 ): Promise<Schemas['SpotDetail']> {
@@ -14,4 +16,11 @@ export async function createSpot(
   };
   const { data } = await author.api.post('/spots', { ...defaults, ...overrides });
   return data;
+}
+
+export async function placePin(page: Page, coordinates: string): Promise<void> {
+  await page.getByRole('button', { name: /^Where to stand/ }).click();
+  await page.getByRole('searchbox').fill(coordinates);
+  await page.getByRole('button', { name: /Use these coordinates/ }).click();
+  await page.getByRole('button', { name: 'Use this location' }).click();
 }

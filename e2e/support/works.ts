@@ -1,6 +1,10 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 
 import { test, type Page } from '@playwright/test';
+
+import type { Schemas } from '../../src/api/types';
+import { createUniqueWord, type ApiUser } from './ApiUser';
 
 /** Encodes a test pattern in the format of the extension of `fileName`, and returns its path. */
 export function createMediaFile(fileName: `${string}.${'jpg' | 'mp4'}`): string {
@@ -18,7 +22,10 @@ export async function addMediaFiles(page: Page, paths: string[]): Promise<void> 
   await (await fileChooser).setFiles(paths);
 }
 
-export async function openWorkForm(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Create', exact: true }).last().click();
-  await page.getByRole('dialog').getByRole('button', { name: /^Work/ }).click();
+export async function postWork({ api }: ApiUser): Promise<Schemas['WorkDetail']> {
+  const form = new FormData();
+  form.append('file', new Blob([readFileSync(createMediaFile('photo.jpg'))]), 'photo.jpg');
+  const { data: media } = await api.post('/media', form);
+  const { data } = await api.post('/works', { caption: createUniqueWord(), mediaIds: [media.id] });
+  return data;
 }

@@ -1,7 +1,7 @@
 import type { Schemas } from '@/api/types';
 
 export const THREAD_ID = 'thread-1';
-export const PEER = { id: 'peer-1', displayName: 'Mika K.', avatarUrl: null };
+const PEER = { id: 'peer-1', displayName: 'Mika K.', avatarUrl: null };
 
 export function createThread(
   overrides: Partial<Schemas['ThreadDetail']> = {},

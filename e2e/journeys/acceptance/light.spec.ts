@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { createApiUser } from '../../support/ApiUser';
 import { signIn } from '../../support/signIn';
-import { createSpot } from '../../support/spots';
+import { postSpot } from '../../support/spots';
 
 const LONDON = { lat: 51.5, lng: -0.12, countryCode: 'GB' };
 
@@ -11,7 +11,7 @@ for (const timezoneId of ['Europe/London', 'America/Los_Angeles']) {
     test.use({ timezoneId });
 
     test('London has its evening golden hour on 21 June around sunset', async ({ page }) => {
-      const spot = await createSpot(await createApiUser(), LONDON);
+      const spot = await postSpot(await createApiUser(), LONDON);
       await page.clock.setSystemTime('2027-06-21T12:00Z');
 
       await page.goto(`/spots/${spot.id}`);
@@ -26,7 +26,7 @@ for (const timezoneId of ['Europe/London', 'America/Los_Angeles']) {
 
 test('a non-member sees the weather and golden hour, with suggestions locked', async ({ page }) => {
   const user = await createApiUser();
-  const spot = await createSpot(user, LONDON);
+  const spot = await postSpot(user, LONDON);
   await signIn(page, user);
 
   await page.goto(`/spots/${spot.id}`);

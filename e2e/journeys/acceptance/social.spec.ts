@@ -2,7 +2,8 @@ import { expect, test } from '@playwright/test';
 
 import { createApiUser, visitorApi } from '../../support/ApiUser';
 import { signIn } from '../../support/signIn';
-import { postCollection, postWork } from '../../support/social';
+import { postCollection } from '../../support/collections';
+import { postWork } from '../../support/works';
 
 test('a visitor who taps Like on a work gets the sign-in screen', async ({ page }) => {
   const work = await postWork(await createApiUser());

@@ -1,8 +1,9 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { createApiUser, createUniqueWord } from '../../support/ApiUser';
+import { openCreateForm } from '../../support/screens/steps';
 import { signIn } from '../../support/signIn';
-import { createSpot } from '../../support/spots';
+import { postSpot, placePin } from '../../support/spots';
 
 const INFO_TEXTS = {
   Description: 'The church under the Milky Way.',
@@ -13,18 +14,6 @@ const INFO_TEXTS = {
   'Good to know': 'No flash after 22:00.',
 };
 
-async function openSpotForm(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Create' }).last().click();
-  await page.getByRole('button', { name: /^Spot A place/ }).click();
-}
-
-async function placePin(page: Page, coordinates: string): Promise<void> {
-  await page.getByRole('button', { name: /^Where to stand/ }).click();
-  await page.getByRole('searchbox').fill(coordinates);
-  await page.getByRole('button', { name: /Use these coordinates/ }).click();
-  await page.getByRole('button', { name: 'Use this location' }).click();
-}
-
 test('a new spot shows every entered field, and appears in Discover and on the Map', async ({
   page,
 }) => {
@@ -32,7 +21,7 @@ test('a new spot shows every entered field, and appears in Discover and on the M
   await signIn(page, await createApiUser());
   await page.getByRole('tab', { name: 'Discover' }).click();
   await page.getByRole('checkbox', { name: 'Nightscape' }).click();
-  await openSpotForm(page);
+  await openCreateForm(page, 'spot');
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await placePin(page, '−45.0312, 168.6626');
   await page.getByRole('button', { name: 'Country: New Zealand' }).waitFor();
@@ -53,7 +42,7 @@ test('a new spot shows every entered field, and appears in Discover and on the M
 
 test('a suggested edit enters the history and notifies the author', async ({ page }) => {
   const author = await createApiUser();
-  const spot = await createSpot(author, { transport: 'Take the bus.' });
+  const spot = await postSpot(author, { transport: 'Take the bus.' });
   await signIn(page, await createApiUser());
   await page.goto(`/spots/${spot.id}`);
   await page.getByRole('button', { name: 'Suggest edit' }).click();
@@ -74,7 +63,7 @@ test('a suggested edit enters the history and notifies the author', async ({ pag
 
 test('an offline draft cannot be published, and survives a restart', async ({ page, context }) => {
   await signIn(page, await createApiUser());
-  await openSpotForm(page);
+  await openCreateForm(page, 'spot');
   await context.setOffline(true);
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Unpublished Ridge');
@@ -82,6 +71,6 @@ test('an offline draft cannot be published, and survives a restart', async ({ pa
   await expect(page.getByRole('button', { name: 'Publish' })).toBeDisabled();
   await context.setOffline(false);
   await page.goto('/');
-  await openSpotForm(page);
+  await openCreateForm(page, 'spot');
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Unpublished Ridge');
 });

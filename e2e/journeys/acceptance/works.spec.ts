@@ -1,14 +1,15 @@
 import { expect, test } from '@playwright/test';
 
 import { createApiUser } from '../../support/ApiUser';
+import { openCreateForm } from '../../support/screens/steps';
 import { signIn } from '../../support/signIn';
-import { createSpot } from '../../support/spots';
-import { addMediaFiles, createMediaFile, openWorkForm } from '../../support/works';
+import { postSpot } from '../../support/spots';
+import { addMediaFiles, createMediaFile } from '../../support/works';
 
 test('a 13th image is refused with a message, and one video still fits', async ({ page }) => {
   const imagePath = createMediaFile('photo.jpg');
   await signIn(page, await createApiUser());
-  await openWorkForm(page);
+  await openCreateForm(page, 'work');
   await addMediaFiles(page, Array<string>(12).fill(imagePath));
   await expect(page.getByRole('button', { name: 'Photo 12', exact: true })).toBeVisible();
 
@@ -25,9 +26,9 @@ test('a 13th image is refused with a message, and one video still fits', async (
 
 test('a work linked to a spot is listed in the works grid of that spot', async ({ page }) => {
   const user = await createApiUser();
-  const spot = await createSpot(await createApiUser());
+  const spot = await postSpot(await createApiUser());
   await signIn(page, user);
-  await openWorkForm(page);
+  await openCreateForm(page, 'work');
   await addMediaFiles(page, [createMediaFile('photo.jpg')]);
   await page.getByRole('textbox', { name: 'Caption' }).fill('First light on the lake');
   await page.getByRole('button', { name: 'Spot: Link a spot' }).click();

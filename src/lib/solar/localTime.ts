@@ -37,7 +37,7 @@ export function convertToWallClock(instant: number, timeZone: string): number {
   return Date.UTC(year, month - 1, day, hour % 24, minute);
 }
 
-export function getUtcOffset(instant: number, timeZone: string): number {
+function getUtcOffset(instant: number, timeZone: string): number {
   return convertToWallClock(instant, timeZone) - Math.floor(instant / MINUTE_MS) * MINUTE_MS;
 }
 
