@@ -22,6 +22,9 @@ const APPEARANCES: Appearance[] = [
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
+// A background refetch may still be inside a route handler when the page closes.
+test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
+
 for (const state of screenStates) {
   test(state.name, async ({ page }) => {
     await openScreenState(page, state);

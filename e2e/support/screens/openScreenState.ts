@@ -23,6 +23,8 @@ async function signInAsSeedAccount(page: Page, account: SeedAccount): Promise<vo
   await pressButton(page, accounts.signIn.action);
   await page.waitForURL('/');
   storageStates.set(account, await page.context().storageState());
+  // Ends this page's requests before the caller's stubs could intercept them.
+  await page.goto('about:blank');
 }
 
 /** Returns a function that waits until the app has no API request in flight. */
@@ -40,7 +42,6 @@ export async function openScreenState(page: Page, state: ScreenState): Promise<v
   if (account) await signInAsSeedAccount(page, account);
   if (state.hasLongContent) await lengthenResponses(page);
   await stubResponses(page, stubs);
-  await page.goto('about:blank');
   const waitForRequests = trackRequests(page);
 
   await page.goto(await resolveSeedPath(state.path));

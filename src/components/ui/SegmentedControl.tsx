@@ -37,6 +37,7 @@ export function SegmentedControl<Value extends string>({
             <Text
               variant={segments.length > 3 ? 'badge' : 'secondaryStrong'}
               color={segment.value === value ? 'text' : 'textMuted'}
+              className={segments.length > 3 ? 'tracking-[-0.4px]' : undefined}
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}

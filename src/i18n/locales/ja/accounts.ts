@@ -16,7 +16,7 @@ export const accounts: Translated<typeof english> = {
     passwordTitle: 'おかえりなさい',
     codeTitle: 'メールを確認してください',
     changeAddress: '別のアドレスを使う',
-    nameTitle: '表示名を決めましょう',
+    nameTitle: '表示名を決める',
     nameIntro: 'この名前がスポットや写真に表示されます。メールアドレスは公開されません。',
     continue: '続ける',
   },
