@@ -29,18 +29,23 @@ export function ListRow({
     <Touchable className="min-h-[52px] flex-row items-center gap-3.5 px-4 py-2" {...props}>
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'accentText'} />}
       <View className="flex-1">
-        <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+        {/* The value moves below the label when they do not fit on one line. */}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text color={isDestructive ? 'danger' : 'text'} className="shrink">
+            {label}
+          </Text>
+          {value && (
+            <Text variant="secondary" color="textMuted" className="shrink">
+              {value}
+            </Text>
+          )}
+        </View>
         {description && (
           <Text variant="secondary" color="textMuted">
             {description}
           </Text>
         )}
       </View>
-      {value && (
-        <Text variant="secondary" color="textMuted" numberOfLines={1} className="max-w-[50%]">
-          {value}
-        </Text>
-      )}
       {trailing}
     </Touchable>
   );

@@ -18,7 +18,7 @@ export function UserProfileScreen({ route }: ScreenProps<'UserProfile'>) {
   if (account?.id === route.params.userId) {
     return (
       <Screen>
-        <ScreenHeader title={t('common.tabs.profile')} />
+        <ScreenHeader title={t('accounts.profile.title')} />
         <OwnProfile account={account} />
       </Screen>
     );

@@ -18,7 +18,7 @@ export function OtherProfile({ profile }: { profile: Schemas['UserProfile'] }) {
   const blockActions = useBlockActions(profile, profile.isBlocked);
   return (
     <Screen>
-      <ScreenHeader title={t('common.tabs.profile')}>
+      <ScreenHeader title={t('accounts.profile.title')}>
         <MenuButton title={profile.displayName} actions={blockActions} />
       </ScreenHeader>
       {profile.isBlocked ? (

@@ -12,6 +12,8 @@ import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/common/useFormatters';
 
 const AVATAR_SIZE = 72;
+/** A longer bio takes the full width below the avatar. */
+const MAX_INLINE_BIO_LENGTH = 70;
 
 const COUNTS = [
   { labelKey: 'spots', field: 'spotCount' },
@@ -30,6 +32,12 @@ export function ProfileHeader({ user, counts, children }: ProfileHeaderProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const isModerator = user.role === 'moderator';
+  const isBioLong = user.bio.length > MAX_INLINE_BIO_LENGTH;
+  const bio = user.bio !== '' && (
+    <Text variant="secondary" color="textMuted">
+      {user.bio}
+    </Text>
+  );
 
   return (
     <View className="gap-4 px-4 pb-3 pt-1">
@@ -39,11 +47,7 @@ export function ProfileHeader({ user, counts, children }: ProfileHeaderProps) {
           <Text role="heading" variant="heading">
             {user.displayName}
           </Text>
-          {user.bio !== '' && (
-            <Text variant="secondary" color="textMuted">
-              {user.bio}
-            </Text>
-          )}
+          {!isBioLong && bio}
           {(user.hasActiveMembership || isModerator) && (
             <View className="mt-0.5 flex-row flex-wrap gap-2">
               {user.hasActiveMembership && (
@@ -56,6 +60,7 @@ export function ProfileHeader({ user, counts, children }: ProfileHeaderProps) {
           )}
         </View>
       </View>
+      {isBioLong && bio}
       <View className="flex-row">
         {COUNTS.map(({ labelKey, field }, index) => (
           <View

@@ -42,6 +42,7 @@ export const accounts = {
     resendIn: 'Send a new code in {{seconds}} s',
   },
   profile: {
+    title: 'Profile',
     spots: 'Spots',
     works: 'Works',
     collections: 'Collections',

@@ -45,6 +45,7 @@ export const accounts: Translated<typeof english> = {
     resendIn: 'Enviar otro código en {{seconds}} s',
   },
   profile: {
+    title: 'Perfil',
     spots: 'Lugares',
     works: 'Obras',
     collections: 'Colecciones',

@@ -45,6 +45,7 @@ export const accounts: Translated<typeof english> = {
     resendIn: '{{seconds}}秒後に再送信できます',
   },
   profile: {
+    title: 'プロフィール',
     spots: 'スポット',
     works: '作品',
     collections: 'コレクション',

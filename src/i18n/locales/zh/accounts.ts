@@ -45,6 +45,7 @@ export const accounts: Translated<typeof english> = {
     resendIn: '{{seconds}} 秒后可重新发送',
   },
   profile: {
+    title: '个人主页',
     spots: '机位',
     works: '作品',
     collections: '合集',
