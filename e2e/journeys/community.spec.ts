@@ -5,6 +5,7 @@ import { postDynamic } from '../support/dynamics';
 import { chooseMenuAction } from '../support/menus';
 import { openCreateForm } from '../support/screens/steps';
 import { signIn } from '../support/signIn';
+import { choosePinCoordinates } from '../support/spots';
 import { createMediaFile } from '../support/works';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -17,10 +18,7 @@ test('a published event keeps the time of its own zone and appears on the Map', 
   await openCreateForm(page, 'dynamic');
   await page.getByRole('checkbox', { name: 'Event', exact: true }).click();
   await page.getByRole('textbox', { name: 'Text' }).fill(body);
-  await page.getByRole('button', { name: /^Meeting point/ }).click();
-  await page.getByRole('searchbox').fill('43.06, 141.35');
-  await page.getByRole('button', { name: /Use these coordinates/ }).click();
-  await page.getByRole('button', { name: 'Use this location' }).click();
+  await choosePinCoordinates(page, 'Meeting point', '43.06, 141.35');
   await page.getByRole('button', { name: /^Date/ }).click();
   await page.getByRole('button', { name: 'Next month' }).click();
   await page.getByRole('radio', { name: / 15,/ }).click();

@@ -18,8 +18,12 @@ export async function postSpot(
   return data;
 }
 
-export async function placePin(page: Page, coordinates: string): Promise<void> {
-  await page.getByRole('button', { name: /^Where to stand/ }).click();
+export async function choosePinCoordinates(
+  page: Page,
+  fieldLabel: string,
+  coordinates: string,
+): Promise<void> {
+  await page.getByRole('button', { name: new RegExp(`^${fieldLabel}`) }).click();
   await page.getByRole('searchbox').fill(coordinates);
   await page.getByRole('button', { name: /Use these coordinates/ }).click();
   await page.getByRole('button', { name: 'Use this location' }).click();

@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { createApiUser, createUniqueWord } from '../../support/ApiUser';
 import { openCreateForm } from '../../support/screens/steps';
 import { signIn } from '../../support/signIn';
-import { postSpot, placePin } from '../../support/spots';
+import { choosePinCoordinates, postSpot } from '../../support/spots';
 
 const INFO_TEXTS = {
   Description: 'The church under the Milky Way.',
@@ -23,7 +23,7 @@ test('a new spot shows every entered field, and appears in Discover and on the M
   await page.getByRole('checkbox', { name: 'Nightscape' }).click();
   await openCreateForm(page, 'spot');
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await placePin(page, '−45.0312, 168.6626');
+  await choosePinCoordinates(page, 'Where to stand', '−45.0312, 168.6626');
   await page.getByRole('button', { name: 'Country: New Zealand' }).waitFor();
   await page.getByRole('checkbox', { name: 'Nightscape' }).click();
   for (const [label, text] of Object.entries(INFO_TEXTS)) {

@@ -6,6 +6,7 @@ import { Dialog } from 'react-native-paper';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useFeedbackStore } from '@/stores/feedbackStore';
+import { useTheme } from '@/theme/theme';
 import { radii } from '@/theme/tokens';
 
 function closeConfirmation(): void {
@@ -14,6 +15,7 @@ function closeConfirmation(): void {
 
 export function ConfirmationHost() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const confirmation = useFeedbackStore((state) => state.confirmation);
 
   useEffect(() => {
@@ -23,7 +25,11 @@ export function ConfirmationHost() {
 
   if (!confirmation) return null;
   return (
-    <Dialog visible onDismiss={closeConfirmation} style={{ borderRadius: radii.sheet }}>
+    <Dialog
+      visible
+      onDismiss={closeConfirmation}
+      style={{ borderRadius: radii.sheet, borderWidth: 1, borderColor: colors.border }}
+    >
       <View role="alertdialog" aria-label={confirmation.title} className="gap-2 px-6 pb-4">
         <Text role="heading" variant="heading">
           {confirmation.title}

@@ -21,7 +21,7 @@ import { ImageMosaic } from './ImageMosaic';
 export function DynamicCard({ dynamic }: { dynamic: Dynamic }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAge, formatNumber } = useFormatters();
+  const { formatAge, formatShortCount } = useFormatters();
   const event = findEventInfo(dynamic);
   const countKey = dynamic.category === 'qa' ? 'community.answerCount' : 'community.commentCount';
   const countText = t(countKey, { count: dynamic.commentCount });
@@ -48,7 +48,7 @@ export function DynamicCard({ dynamic }: { dynamic: Dynamic }) {
           <View className="flex-row items-center gap-1.5">
             <Icon icon={MessageCircle} size={16} color="textMuted" />
             <Text variant="secondary" color="textMuted" accessibilityLabel={countText}>
-              {event ? formatNumber(dynamic.commentCount) : countText}
+              {event ? formatShortCount(dynamic.commentCount) : countText}
             </Text>
           </View>
         </View>

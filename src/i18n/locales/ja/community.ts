@@ -29,7 +29,7 @@ export const community: Translated<typeof english> = {
   },
   event: {
     past: '過去のイベント',
-    deviceTime: 'あなたの現地時刻: {{time}}',
+    deviceTime: '端末の時刻：{{time}}',
     openOnMap: 'このイベントを地図で見る',
     removed: 'このイベントは表示できなくなりました。',
   },
