@@ -1,6 +1,6 @@
 import { expect, type BrowserContext, type Page, type Request } from '@playwright/test';
 
-import { accounts } from '../../../src/i18n/locales/en';
+import { accounts, common, light } from '../../../src/i18n/locales/en';
 import { lengthenResponses, stubResponses } from './responseStubs';
 import type { ScreenState } from './ScreenState';
 import { getSeedEmail, SEED_PASSWORD, type SeedAccount } from './seedAccounts';
@@ -48,6 +48,15 @@ export async function openScreenState(page: Page, state: ScreenState): Promise<v
   await page.getByRole('button').first().waitFor();
   await steps?.(page);
 
+  if (Object.values(stubs).includes('serverError')) {
+    // The error appears only after the app's automatic retry.
+    const errorText = page.getByText(common.errors.internal_error);
+    await errorText
+      .or(page.getByText(light.weather.unavailable))
+      .filter({ visible: true })
+      .first()
+      .waitFor();
+  }
   const loadingIndicators = page.getByRole('progressbar');
   if (Object.values(stubs).includes('pending')) {
     await loadingIndicators.first().waitFor();

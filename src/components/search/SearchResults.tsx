@@ -97,6 +97,7 @@ export function SearchResults({ query, origin, isComposing, onClearQuery }: Sear
           onPress={() => setExpandedQuery(query)}
         />
       )}
+      {spotsQuery.isPending && hasOtherResults && <RowsSkeleton rowCount={2} />}
       {spots.length === 0 && (!hasOtherResults || spotsQuery.isError) && renderNoResults()}
       {spots.length === 0 &&
         hasOtherResults &&

@@ -8,7 +8,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 const skeleton = (
   <SkeletonGroup className="gap-3 px-4">
-    <Skeleton className="mb-3 h-[280px] rounded-card" />
+    <Skeleton className="mb-1 h-[320px] rounded-card" />
     <Skeleton className="h-4 rounded-full" />
     <Skeleton className="h-4 rounded-full" />
     <Skeleton className="h-4 w-2/3 rounded-full" />

@@ -4,13 +4,10 @@ import { discover, map, spots } from '../../../../src/i18n/locales/en';
 import { listVariants, type ScreenState } from '../ScreenState';
 import { fillSearchField, openCreateForm, pressButton } from '../steps';
 
-async function showPlace(page: Page, name: string): Promise<void> {
+async function showSettlement(page: Page, name: string): Promise<void> {
   await pressButton(page, discover.search.placeholder);
   await fillSearchField(page, name);
-  await page
-    .getByRole('button', { name: discover.search.showOnMap.replace('{{name}}', name) })
-    .first()
-    .click();
+  await page.getByRole('button', { name }).first().click();
 }
 
 async function openPinPicker(page: Page): Promise<void> {
@@ -20,7 +17,7 @@ async function openPinPicker(page: Page): Promise<void> {
 
 export const mapStates: ScreenState[] = [
   ...listVariants({ name: 'map', path: '/map' }, '/map/markers', ['loading', 'error', 'offline']),
-  { name: 'map-empty', path: '/map', steps: (page) => showPlace(page, 'Ulaanbaatar') },
+  { name: 'map-empty', path: '/map', steps: (page) => showSettlement(page, 'Ulaanbaatar') },
   { name: 'map-filter', path: '/map', steps: (page) => pressButton(page, discover.filter.title) },
   ...listVariants(
     { name: 'map-list', path: '/map', steps: (page) => pressButton(page, map.list.open) },
