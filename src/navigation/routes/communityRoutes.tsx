@@ -1,4 +1,5 @@
 import type { DynamicCategory } from '@/api/dynamics';
+import { AccountGate } from '@/components/accounts/AccountGate';
 import { DynamicDetailScreen } from '@/screens/community/DynamicDetailScreen';
 import { DynamicFormScreen } from '@/screens/community/DynamicFormScreen';
 import { ModerationScreen } from '@/screens/community/ModerationScreen';
@@ -20,6 +21,8 @@ export const communityScreens = (
   <>
     <RootStack.Screen name="DynamicDetail" component={DynamicDetailScreen} />
     <RootStack.Screen name="DynamicForm" component={DynamicFormScreen} />
-    <RootStack.Screen name="Moderation" component={ModerationScreen} />
+    <RootStack.Screen name="Moderation">
+      {() => <AccountGate>{() => <ModerationScreen />}</AccountGate>}
+    </RootStack.Screen>
   </>
 );
