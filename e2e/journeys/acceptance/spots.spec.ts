@@ -37,7 +37,8 @@ test('a new spot shows every entered field, and appears in Discover and on the M
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('link', { name }).click();
   await page.getByRole('button', { name: new RegExp(`${name}.*map`, 'i') }).click();
-  await expect(page.getByRole('button', { name: 'Nightscape spot' }).first()).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Selected marker' })).toBeVisible();
+  await expect(page.getByRole('link', { name: `Nightscape ${name}` })).toBeVisible();
 });
 
 test('a suggested edit enters the history and notifies the author', async ({ page }) => {

@@ -64,7 +64,7 @@ def create_unit_vector(lat: float, lng: float) -> list[float]:
     return [math.cos(lat) * math.cos(lng), math.cos(lat) * math.sin(lng), math.sin(lat)]
 
 
-def convert_chord_to_metres(chord_length: float) -> float:
+def convert_chord_to_meters(chord_length: float) -> float:
     return round(2 * EARTH_RADIUS_M * math.asin(min(chord_length / 2, 1)), 1)
 
 
@@ -132,7 +132,7 @@ async def find_nearest_hits(
         )
     statement = select_nearest(frozenset(parameters), has_type_filter=bool(query.type))
     return [
-        Hit(spot_id, (chord_length, spot_id), convert_chord_to_metres(chord_length))
+        Hit(spot_id, (chord_length, spot_id), convert_chord_to_meters(chord_length))
         for chord_length, spot_id in await session.execute(statement, parameters)
     ]
 
@@ -157,7 +157,7 @@ async def find_nearby_hits(
         hits = [
             Hit(spot_id, distance_m=distance_m)
             for chord_length, spot_id in await session.execute(select_nearby(), parameters)
-            if (distance_m := convert_chord_to_metres(chord_length)) <= radius_m
+            if (distance_m := convert_chord_to_meters(chord_length)) <= radius_m
             and spot_id != excluded_id
         ]
         if len(hits) >= NEARBY_LIMIT:
