@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { defineConfig } from '@playwright/test';
 
 import { API_PORT, API_URL, PREVIEW_PORT } from './e2e/support/addresses';
@@ -5,6 +7,7 @@ import { phoneBrowserOptions } from './e2e/support/browserOptions';
 
 const SERVER_START_TIMEOUT_MS = 600_000;
 
+const previewDirectory = path.join(__dirname, 'dev/preview/dist');
 const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql:///');
 databaseUrl.pathname = '/standpoint_e2e';
 
@@ -35,7 +38,7 @@ export default defineConfig({
     },
     {
       // Metro's cache ignores EXPO_PUBLIC_ values, so --clear keeps another API's address out.
-      command: `expo export --clear --platform web dev/preview && serve --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT} dev/preview/dist`,
+      command: `expo export --clear --platform web --output-dir "${previewDirectory}" dev/preview && serve --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT} "${previewDirectory}"`,
       port: PREVIEW_PORT,
       timeout: SERVER_START_TIMEOUT_MS,
       env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: API_URL, NO_UPDATE_CHECK: '1' },
