@@ -4,8 +4,8 @@ export const editing = {
   suggestEdit: 'Suggest edit',
   suggestionNotice:
     'Your changes apply at once. They appear in the edit history, and the author is told.',
-  published: 'Your spot is published.',
-  saved: 'Changes saved.',
+  published: 'Spot published',
+  saved: 'Changes saved',
   placeholders: {
     name: 'What photographers call it',
     description: 'What you see from here, and why it works',
@@ -34,7 +34,7 @@ export const editing = {
   deleteTitle: 'Delete this spot?',
   deleteMessage:
     'It leaves the map and every collection, with its comments. Photos taken here stay with their authors.',
-  deleted: 'Spot deleted.',
+  deleted: 'Spot deleted',
   addedAt: 'Added this spot {{age}}',
   firstPhoto: 'Give your spot a cover.',
   addPhoto: 'Add your photo',

@@ -7,8 +7,8 @@ export const editing: Translated<typeof english> = {
   suggestEdit: 'Sugerir un cambio',
   suggestionNotice:
     'Tus cambios se aplican al momento. Aparecen en el historial y se avisa al autor.',
-  published: 'Tu lugar está publicado.',
-  saved: 'Cambios guardados.',
+  published: 'Lugar publicado',
+  saved: 'Cambios guardados',
   placeholders: {
     name: 'Como lo llaman los fotógrafos',
     description: 'Qué se ve desde aquí y por qué funciona',
@@ -38,7 +38,7 @@ export const editing: Translated<typeof english> = {
   deleteTitle: '¿Eliminar este lugar?',
   deleteMessage:
     'Desaparecerá del mapa y de las colecciones, con sus comentarios. Las fotos seguirán en los perfiles de sus autores.',
-  deleted: 'Lugar eliminado.',
+  deleted: 'Lugar eliminado',
   addedAt: 'Añadió este lugar {{age}}',
   firstPhoto: 'Ponle portada a tu lugar.',
   addPhoto: 'Añade tu foto',

@@ -6,8 +6,8 @@ export const editing: Translated<typeof english> = {
   editSpot: 'スポットを編集',
   suggestEdit: '編集を提案',
   suggestionNotice: '変更はすぐに反映され、編集履歴に残り、作成者に通知されます。',
-  published: 'スポットを公開しました。',
-  saved: '変更を保存しました。',
+  published: 'スポットを公開しました',
+  saved: '変更を保存しました',
   placeholders: {
     name: '写真家の間での呼び名',
     description: 'ここから見える景色と、その魅力',
@@ -35,7 +35,7 @@ export const editing: Translated<typeof english> = {
   deleteTitle: 'このスポットを削除しますか？',
   deleteMessage:
     'コメントとともに、地図とすべてのコレクションから消えます。ここで撮られた作品は残ります。',
-  deleted: 'スポットを削除しました。',
+  deleted: 'スポットを削除しました',
   addedAt: '{{age}}に追加',
   firstPhoto: 'カバー写真をつけましょう。',
   addPhoto: '写真を追加',
