@@ -17,7 +17,8 @@ export function SpotLinkField({ control }: { control: WorkFormControl }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const pickedSpot = useRoute<ScreenProps<'WorkForm'>['route']>().params?.pickedSpot;
-  const { value: spot, onChange } = useController({ control, name: 'spot' }).field;
+  const { field, fieldState } = useController({ control, name: 'spot' });
+  const { value: spot, onChange } = field;
   const media = useWatch({ control, name: 'media' });
   const position = media.find(({ metadata }) => metadata.position)?.metadata.position;
 
@@ -31,6 +32,7 @@ export function SpotLinkField({ control }: { control: WorkFormControl }) {
         label={t('works.fields.spot')}
         value={spot?.name ?? null}
         placeholder={t('works.form.chooseSpot')}
+        error={fieldState.error?.message}
         icon={spot ? spotTypeIcons[spot.type] : MapPin}
         onPress={() => navigation.navigate('WorkSpotPicker')}
       />

@@ -10,7 +10,9 @@ export function showSubmitError<Values extends FieldValues, Output>(
   error: unknown,
 ): void {
   const fieldErrors = error instanceof ApiError ? Object.entries(error.fields) : [];
-  for (const [fieldName, code] of fieldErrors) {
+  for (const [apiFieldName, code] of fieldErrors) {
+    // A form holds the resource whose id the request sends: `spot` for `spotId`.
+    const fieldName = apiFieldName.replace(/Id$/, '');
     if (fieldName in form.getValues()) {
       form.setError(fieldName as Path<Values>, {
         message: translateErrorCode(code, 'invalid_field'),
