@@ -71,7 +71,7 @@ const { result } = concurrently(
     ...createServerCommands(commandArguments.filter((argument) => argument !== SERVER_ONLY_FLAG)),
     ...(startsApp ? createAppCommands(phoneApiUrl) : []),
   ],
-  { killOthersOn: ['failure', 'success'], prefixColors: 'auto' },
+  { killOthersOn: ['failure', 'success'], successCondition: 'first', prefixColors: 'auto' },
 );
 result.catch(() => {
   process.exitCode = 1;

@@ -26,6 +26,8 @@ wait_until_api_responds()
 configure_logging()
 settings = create_dev_settings()
 schedule_path = DATA_DIRECTORY / f"beat-schedule-{API_PORT}"
+# A prefork pool waits forever for a task whose process got the same stop signal as the worker.
+pool_options = ["--pool=threads", "--concurrency=2"]
 create_worker(settings, create_dev_providers(settings)).start(
-    ["--quiet", "worker", "--beat", "--concurrency=2", f"--schedule={schedule_path}"]
+    ["--quiet", "worker", "--beat", *pool_options, f"--schedule={schedule_path}"]
 )
