@@ -22,7 +22,7 @@ export async function setAppearance(page: Page, appearance: Appearance): Promise
 /** Returns a screenshot once the images have loaded and two consecutive frames are identical. */
 export async function captureStableFrame(page: Page): Promise<Buffer> {
   await page.waitForFunction(() =>
-    [...document.images].every((image) => {
+    Array.from(document.images).every((image) => {
       // The browser defers an image that is out of view.
       const { top, right, bottom, left } = image.getBoundingClientRect();
       return (
