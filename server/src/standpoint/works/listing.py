@@ -74,13 +74,18 @@ async def list_matching_page(
     ]
     if not is_inner_word:
         statements.append(statement.where(WorkSearchTerm.is_inner_word))
-    branches = [
-        statement.where(has_type)
-        for statement in statements
-        for has_type in match_each_type(WorkSearchTerm.spot_type, filters.type)
-    ]
-    rows = union_all(*branches).subquery()
+    rows = union_all(*(merge_types(statement, filters.type) for statement in statements)).subquery()
     return await fetch_id_page(session, select(rows).order_by(*rows.c))
+
+
+def merge_types(
+    statement: Select[bool, str, UUID], types: list[SpotType]
+) -> Select[bool, str, UUID]:
+    """Merge one sorted branch per type, so that PostgreSQL reads one page from them in total."""
+    conditions = match_each_type(WorkSearchTerm.spot_type, types)
+    rows = union_all(*(statement.where(has_type) for has_type in conditions)).subquery()
+    columns = (rows.c.is_inner_word, rows.c.term, rows.c.work_id)
+    return select(*columns).order_by(rows.c.term, rows.c.work_id).limit(PAGE_SIZE + 1)
 
 
 def select_best_matches(query: str) -> Select[bool, str, UUID]:
