@@ -8,7 +8,7 @@ export const translation: Translated<typeof english> = {
   translatedFrom: '{{language}}から翻訳',
   writtenIn: '原文は{{language}}',
   machineTranslation: '機械翻訳',
-  showOriginal: '原文を表示',
+  showOriginal: '原文へ',
   language: '言語',
   chooseLanguage: '別の言語を選びます',
   sheetTitle: '翻訳先の言語',
